@@ -1,0 +1,4 @@
+export * from './issues';
+export * from './route';
+export * from './schemas';
+export * from './service';
