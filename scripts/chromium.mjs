@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The browser in CHROMIUM_PATH or on PATH. Without one, Playwright uses its own. */
+export function systemChromium() {
+  const folders = process.env.PATH.split(delimiter);
+  return (
+    process.env.CHROMIUM_PATH ??
+    NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync)
+  );
+}

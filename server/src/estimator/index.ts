@@ -1,0 +1,2 @@
+export { estimate } from './estimate';
+export type { Sale, Subject } from './sale';

@@ -1,0 +1,24 @@
+import type { Feature } from '#platform';
+
+import { accounts } from './accounts';
+import { listings } from './listings';
+import { media } from './media';
+import { places } from './places';
+import { register } from './register';
+import { search } from './search';
+import { service } from './service';
+import { valuation } from './valuation';
+
+export { authenticate } from './accounts';
+
+/** In import order: each may rely on the tables and sample data of those before it. */
+export const FEATURES: Feature[] = [
+  service,
+  places,
+  accounts,
+  media,
+  register,
+  listings,
+  valuation,
+  search,
+];

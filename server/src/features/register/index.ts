@@ -1,0 +1,17 @@
+import type { Feature } from '#platform';
+
+import { importSalesFile } from './importing';
+import { routes } from './routes';
+import { addSampleSales } from './sample';
+import { migrations } from './tables';
+
+export { importSalesFile } from './importing';
+export { registerChanged, usableSales } from './sales';
+
+export const register: Feature = {
+  name: 'register',
+  migrations,
+  routes,
+  tasks: [importSalesFile],
+  sample: addSampleSales,
+};

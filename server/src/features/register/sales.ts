@@ -1,0 +1,37 @@
+import { defineEvent, emit, sharedCache, transaction, type Context } from '#platform';
+
+import type { Sale } from '../../estimator';
+import { placeTree } from '../places';
+
+export type NewSale = Omit<Sale, 'id'> & { source_ref: string };
+
+/** Every sale that valuations may use. */
+export const usableSales = sharedCache<Sale[]>('sales', ({ db }) =>
+  db.selectFrom('registry_sales').selectAll().execute(),
+);
+
+export const registerChanged = defineEvent<Record<string, never>>('register-changed');
+
+const BATCH_SIZE = 250;
+
+/** Returns how many were new. */
+export function storeSales(ctx: Context, sales: NewSale[]): Promise<number> {
+  return transaction(ctx, async (ctx) => {
+    const tree = await placeTree.read(ctx);
+    let added = 0;
+    for (let start = 0; start < sales.length; start += BATCH_SIZE) {
+      const rows = sales
+        .slice(start, start + BATCH_SIZE)
+        .map((sale) => ({ ...sale, location_id: tree.at(sale).id }));
+      const result = await ctx.db
+        .insertInto('registry_sales')
+        .values(rows)
+        .onConflict((clash) => clash.doNothing())
+        .executeTakeFirstOrThrow();
+      added += Number(result.numInsertedOrUpdatedRows);
+    }
+    await usableSales.invalidate(ctx);
+    await emit(ctx, registerChanged, {});
+    return added;
+  });
+}

@@ -1,0 +1,5 @@
+import type { Feature } from '#platform';
+
+import { routes } from './routes';
+
+export const search: Feature = { name: 'search', routes };

@@ -1,0 +1,44 @@
+import { id, moment } from '@kvadrat/core/api';
+import { fold } from '@kvadrat/core/local';
+import { searchListings } from '@kvadrat/core/search';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import { decodeCursor, pageFrom, type Api } from '#platform';
+
+import { toListing } from '../listings';
+import { placeTree } from '../places';
+
+const PAGE_SIZE = 20;
+const sortKey = z.tuple([moment, id]);
+
+export function routes(api: Api): void {
+  api.handle(searchListings, async ({ ctx, query }) => {
+    const tree = await placeTree.read(ctx);
+    let matches = ctx.db.selectFrom('listings').where('status', '=', 'active');
+    if (query.deal) matches = matches.where('deal', '=', query.deal);
+    if (query.type) matches = matches.where('type', '=', query.type);
+    if (query.location_id)
+      matches = matches.where('location_id', 'in', tree.idsWithin(query.location_id));
+    for (const word of fold(query.q ?? '').match(/\S+/g) ?? []) {
+      matches = matches.where('search_text', 'like', `%${word}%`);
+    }
+
+    const after = decodeCursor(query.cursor, sortKey);
+    const unseen = after
+      ? matches.where(sql<boolean>`(created_at, id) < (${after[0]}, ${after[1]})`)
+      : matches;
+    const rows = await unseen
+      .selectAll()
+      .orderBy('created_at', 'desc')
+      .orderBy('id', 'desc')
+      .limit(PAGE_SIZE + 1)
+      .execute();
+    const { total } = await matches
+      .select(sql<number>`count(*)`.as('total'))
+      .executeTakeFirstOrThrow();
+
+    const listings = rows.map((row) => toListing(row, tree));
+    return { ...pageFrom(listings, PAGE_SIZE, (last) => [last.created_at, last.id]), total };
+  });
+}
