@@ -5,13 +5,9 @@ import { ApiError, InputError } from '#platform';
 
 import manifest from '../../../package.json';
 import { demoCommand } from './demo';
-import { importSalesCommand } from './import-sales';
+import { importCommand } from './import';
 import { operatorCommand } from './operator';
 import { serveCommand } from './serve';
-
-const importCommand = new Command('import')
-  .description('load data from a file')
-  .addCommand(importSalesCommand);
 
 const program = new Command('kvadrat')
   .description(manifest.description)

@@ -1,0 +1,9 @@
+export { asMember, resumeAfterSignIn } from './asMember';
+export {
+  beginSession,
+  endSession,
+  onSignOut,
+  rememberUser,
+  sessionToken,
+  useUser,
+} from './session';

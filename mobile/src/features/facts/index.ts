@@ -1,0 +1,1 @@
+export { FactField } from './components/FactField';

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState, Header, MembersOnly, Screen } from '@/ui';
+
+import { useStrings } from '../strings';
+
+export function SavedScreen(): ReactElement {
+  const t = useStrings();
+  return (
+    <Screen>
+      <Header title={t('saved')} onBack={null} />
+      <MembersOnly icon="heart-outline" title={t('savedForMembers')}>
+        <EmptyState icon="heart-outline" title={t('noFavourites')} />
+      </MembersOnly>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { HomeScreen } from './components/HomeScreen';
+export { NotFoundScreen } from './components/NotFoundScreen';
+export { ProfileScreen } from './components/ProfileScreen';
+export { SavedScreen } from './components/SavedScreen';

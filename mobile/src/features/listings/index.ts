@@ -1,0 +1,2 @@
+export { ListingCard, ListingCardSkeleton } from './components/ListingCard';
+export { priceText } from './wording';

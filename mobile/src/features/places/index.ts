@@ -1,0 +1,3 @@
+export { PinPicker } from './components/PinPicker';
+export { PlaceSearch } from './components/PlaceSearch';
+export { PropertyMap } from './components/PropertyMap';

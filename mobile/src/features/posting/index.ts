@@ -1,0 +1,2 @@
+export { PostScreen } from './components/PostScreen';
+export { startPosting } from './startPosting';

@@ -1,0 +1,2 @@
+export { ListingEstimate } from './components/ListingEstimate';
+export { ValuationScreen } from './components/ValuationScreen';

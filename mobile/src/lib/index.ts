@@ -1,0 +1,3 @@
+export { goBack } from './goBack';
+export { useDebounced } from './useDebounced';
+export { useZodForm } from './useZodForm';

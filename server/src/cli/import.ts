@@ -1,0 +1,7 @@
+import { Command } from 'commander';
+
+import { importSalesCommand } from './import-sales';
+
+export const importCommand = new Command('import')
+  .description('load data from a file')
+  .addCommand(importSalesCommand);
