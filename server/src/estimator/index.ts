@@ -1,2 +1,6 @@
+export { backtest } from './backtest';
 export { estimate } from './estimate';
-export type { Sale, Subject } from './sale';
+export { fitModel, MODEL_FORMAT, type Model } from './model';
+export { findOutliers, type OutlierReason } from './outliers';
+export type { Offer, Sale, Subject } from './sale';
+export { createValuer, prepareValuer, type Valuer, type ValuerData } from './valuer';
