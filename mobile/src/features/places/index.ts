@@ -1,3 +1,4 @@
 export { PinPicker } from './components/PinPicker';
 export { PlaceSearch } from './components/PlaceSearch';
 export { PropertyMap } from './components/PropertyMap';
+export { usePlaceOf } from './usePlaceOf';

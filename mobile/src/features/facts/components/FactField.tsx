@@ -1,8 +1,16 @@
-import { formatFact, type Attribute, type FactValue } from '@kvadrat/core/catalogue';
+import {
+  formatFact,
+  type Attribute,
+  type FactValue,
+  type PropertyType,
+} from '@kvadrat/core/catalogue';
 import type { ReactElement } from 'react';
 
 import { useLanguage } from '@/i18n';
-import { ChoiceChips, Field, NumberField } from '@/ui';
+import { ChoiceChips } from '@/ui';
+
+import { DayField } from './DayField';
+import { NumberWithWords, TypedNumber, WordsOrNumber } from './NumberFact';
 
 interface Props {
   attribute: Attribute;
@@ -11,54 +19,37 @@ interface Props {
   onChange: (value: FactValue | null) => void;
   onBlur?: () => void;
   error?: string;
-}
-
-/** The values to offer as chips, or null when the fact is typed. */
-function choicesOf(attribute: Attribute): FactValue[] | null {
-  if (attribute.kind === 'boolean') return [true, false];
-  if (attribute.kind === 'choice') return [...attribute.options.keys()];
-  if (attribute.kind === 'number' && attribute.words?.has(attribute.max))
-    return [...attribute.words.keys()];
-  return null;
+  /** Only a flat is "dvosoban": the rooms of anything else are a plain number. */
+  type?: PropertyType;
 }
 
 /** The input for any fact of the catalogue. */
-export function FactField({ attribute, value, onChange, onBlur, error }: Props): ReactElement {
+export function FactField({ attribute, value, type = 'flat', ...handling }: Props): ReactElement {
   const language = useLanguage();
-  const common = { label: attribute.label[language], error };
-  const choices = choicesOf(attribute);
-  if (choices) {
-    const options = choices.map((choice) => ({
-      value: choice,
-      label: formatFact(attribute, choice, language),
-    }));
-    return (
-      <ChoiceChips
-        {...common}
-        options={options}
-        value={value}
-        onChange={onChange}
-        onClear={() => onChange(null)}
-      />
-    );
-  }
+  const field = { ...handling, label: attribute.label[language] };
+
+  if (attribute.kind === 'date') return <DayField {...field} value={String(value ?? '')} />;
   if (attribute.kind === 'number') {
-    return (
-      <NumberField
-        {...common}
-        unit={attribute.unit}
-        value={typeof value === 'number' ? value : null}
-        onChange={onChange}
-        onBlur={onBlur}
-      />
+    const number = { ...field, attribute, value: typeof value === 'number' ? value : null };
+    if (!attribute.words || (attribute.key === 'rooms' && type !== 'flat'))
+      return <TypedNumber {...number} />;
+    return attribute.words.has(attribute.min) ? (
+      <WordsOrNumber {...number} />
+    ) : (
+      <NumberWithWords {...number} />
     );
   }
+
+  const choices = attribute.kind === 'choice' ? [...attribute.options.keys()] : [true, false];
   return (
-    <Field
-      {...common}
-      value={String(value ?? '')}
-      onChangeText={(typed) => onChange(typed || null)}
-      onBlur={onBlur}
+    <ChoiceChips<FactValue>
+      {...field}
+      options={choices.map((choice) => ({
+        value: choice,
+        label: formatFact(attribute, choice, language),
+      }))}
+      value={value}
+      onClear={() => field.onChange(null)}
     />
   );
 }
