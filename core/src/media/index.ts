@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineRoute, queryNumber, text } from '../api';
 
 export const PHOTO_MOST_BYTES = 15 * 1024 * 1024;
+export const PHOTO_MOST_PIXELS = 120_000_000;
 export const PHOTO_LONG_EDGE = 2048;
 
 /** The long edge of each stored copy of a photo. */
@@ -15,6 +16,16 @@ export function atSize(url: string, size: PhotoSize): string {
   return size === 'full' ? url : `${url}${url.includes('?') ? '&' : '?'}size=${size}`;
 }
 
+export const uploadedPhoto = z.object({
+  url: z.string(),
+  width: z.number(),
+  height: z.number(),
+  blurhash: z.string(),
+  /** Equal for two uploads of the same picture, whatever their names and metadata. */
+  fingerprint: z.string(),
+});
+export type UploadedPhoto = z.infer<typeof uploadedPhoto>;
+
 export const uploadMedia = defineRoute({
   method: 'POST',
   path: '/media',
@@ -22,7 +33,7 @@ export const uploadMedia = defineRoute({
   access: 'member',
   uploadLimit: PHOTO_MOST_BYTES,
   creates: true,
-  response: z.object({ url: z.string() }),
+  response: uploadedPhoto,
 });
 
 export const getMedia = defineRoute({

@@ -20,6 +20,9 @@ export async function publishListing(
   const { id } = await ctx.db
     .insertInto('listings')
     .values({
+      title: '',
+      description: '',
+      status: 'active',
       ...input,
       ...splitFacts(applicableFacts(joinFacts(input), input.type, input.deal)),
       owner_id: ownerId,

@@ -7,7 +7,17 @@ import { placeTree, type PlaceTree } from '../places';
 import type { ListingRow } from './tables';
 
 export function toListing(row: ListingRow, tree: PlaceTree): Listing {
-  return { ...row, place: tree.get(row.location_id), photos: row.photos.map(publicUrl) };
+  return {
+    ...row,
+    exact_location: true,
+    previous_price_bam: null,
+    sold_at: null,
+    photo_rooms: [],
+    photo_blurhashes: [],
+    confirmed_at: row.updated_at,
+    place: tree.get(row.location_id),
+    photos: row.photos.map(publicUrl),
+  };
 }
 
 /** A listing as anyone may see it. */

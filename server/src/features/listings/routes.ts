@@ -1,4 +1,4 @@
-import { createListing, getListing } from '@kvadrat/core/listings';
+import { createListing, getListing, listing } from '@kvadrat/core/listings';
 
 import type { Api } from '#platform';
 
@@ -6,8 +6,10 @@ import { publishListing } from './publishing';
 import { findListing } from './reading';
 
 export function routes(api: Api): void {
-  api.handle(createListing, ({ viewer, body, commit }) =>
+  api.handle({ ...createListing, response: listing }, ({ viewer, body, commit }) =>
     commit(async (ctx) => findListing(ctx, await publishListing(ctx, viewer.id, body))),
   );
-  api.handle(getListing, ({ ctx, params }) => findListing(ctx, params.id));
+  api.handle({ ...getListing, response: listing }, ({ ctx, params }) =>
+    findListing(ctx, params.id),
+  );
 }

@@ -10,7 +10,7 @@ export function routes(api: Api): void {
     const file = await writePhoto(ctx, upload.bytes);
     return commit(async (ctx) => {
       await recordPhoto(ctx, viewer.id, file);
-      return { url: signedUrl(ctx, file) };
+      return { url: signedUrl(ctx, file), width: 0, height: 0, blurhash: '', fingerprint: file };
     });
   });
 
