@@ -16,6 +16,13 @@ module.exports = {
     'expo-router',
     'expo-secure-store',
     'expo-localization',
+    // notifee ships its Android library inside its package.
+    [
+      'expo-build-properties',
+      {
+        android: { extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'] },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/icon.png', imageWidth: 96 }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY }],
     [

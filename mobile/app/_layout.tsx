@@ -11,14 +11,24 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { QueryProvider } from '@/api';
 import { BUGSNAG_KEY } from '@/config';
 import { crashReports } from '@/device/crash-reports';
-import { AccountSync } from '@/features/accounts';
+import { useAccountSync } from '@/features/accounts';
+import { usePushes } from '@/features/notifications';
 import { useLanguage } from '@/i18n';
+import { useSocketConnection } from '@/socket';
 import { FONT_FILES, usePalette } from '@/theme';
 import { Toasts } from '@/ui';
 
 crashReports.start(BUGSNAG_KEY);
 
 const IS_WEB = Platform.OS === 'web';
+
+/** What runs whichever screen is open. */
+function BackgroundWork(): null {
+  useAccountSync();
+  useSocketConnection();
+  usePushes();
+  return null;
+}
 
 export default function RootLayout(): ReactElement | null {
   const palette = usePalette();
@@ -38,7 +48,7 @@ export default function RootLayout(): ReactElement | null {
           <Stack
             screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
           />
-          <AccountSync />
+          <BackgroundWork />
           <Toasts />
         </QueryProvider>
       </KeyboardProvider>

@@ -2,3 +2,4 @@ export * from './issues';
 export * from './route';
 export * from './schemas';
 export * from './service';
+export * from './socket';

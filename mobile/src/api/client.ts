@@ -7,7 +7,7 @@ import { currentLanguage } from '@/i18n';
 
 import { toFailure } from './failure';
 
-const PATIENCE_MS = 15_000;
+export const PATIENCE_MS = 15_000;
 
 const http = create({ baseURL: `${SERVER_URL}/api`, paramsSerializer: { indexes: null } });
 

@@ -1,4 +1,5 @@
 // Native modules that have no side to run on under Jest, replaced by their makers' own mocks.
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );

@@ -17,6 +17,7 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { EmptyState, ErrorState } from './States';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
-export { showFailure, showToast, Toasts } from './Toasts';
+export { showFailure, showLinkToast, showToast, Toasts } from './Toasts';
 export { Touchable } from './Touchable';

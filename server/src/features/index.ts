@@ -3,6 +3,7 @@ import type { Feature } from '#platform';
 import { accounts } from './accounts';
 import { listings } from './listings';
 import { media } from './media';
+import { notifications } from './notifications';
 import { places } from './places';
 import { register } from './register';
 import { search } from './search';
@@ -17,6 +18,7 @@ export const FEATURES: Feature[] = [
   places,
   accounts,
   media,
+  notifications,
   register,
   listings,
   valuation,

@@ -5,12 +5,14 @@ import type { FileStore } from './files';
 import type { JobQueue } from './jobs';
 import type { Mailer } from './mail';
 import type { Settings } from './settings';
+import type { Sockets } from './sockets';
 
 /** Everything that a feature's functions may touch. */
 export interface Context {
   db: Database;
   jobs: JobQueue;
   files: FileStore;
+  sockets: Sockets;
   mailer: Mailer | null;
   /** Writes to the person at the server's terminal, if one is attached. */
   terminal: ((line: string) => void) | null;

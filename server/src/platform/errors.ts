@@ -23,6 +23,13 @@ export function notFound(text: Localized = { bs: 'Nije pronađeno.', en: 'Not fo
   return new ApiError(404, 'not_found', text);
 }
 
+export function notSignedIn(): ApiError {
+  return new ApiError(401, 'not_signed_in', {
+    bs: 'Prijavite se da nastavite.',
+    en: 'Sign in to continue.',
+  });
+}
+
 export function forbidden(
   text: Localized = { bs: 'Nemate pristup.', en: 'You do not have access to this.' },
 ): ApiError {

@@ -18,6 +18,7 @@ import { keepFirstValue, readValue } from './instance';
 import { openJobQueue } from './jobs';
 import { createMailer } from './mail';
 import type { Mode, Settings } from './settings';
+import { Sockets } from './sockets';
 
 export interface Opening {
   features: Feature[];
@@ -66,6 +67,7 @@ export async function openContext({
       secret: await keepFirstValue(db, 'secret', randomBytes(32).toString('base64url')),
       jobs: await openJobQueue(engine, jobs, log, mode !== undefined),
       files: diskStore(join(settings.data, 'media')),
+      sockets: new Sockets(),
       mailer: createMailer(settings),
       terminal: terminal ?? null,
       isDemo: (await readValue(db, 'mode')) === 'demo',

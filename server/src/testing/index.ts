@@ -3,3 +3,4 @@ export * from './command';
 export { ON_POSTGRES } from './postgres';
 export * from './reference';
 export * from './server';
+export * from './mail';

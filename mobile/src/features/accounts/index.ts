@@ -1,3 +1,3 @@
 export { AccountSettings } from './components/AccountSettings';
-export { AccountSync } from './components/AccountSync';
+export { useAccountSync } from './useAccountSync';
 export { SignInScreen } from './components/SignInScreen';

@@ -1,30 +1,10 @@
-import { text } from 'node:stream/consumers';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { SMTPServer } from 'smtp-server';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { clientOf, startMailServer, startTestServer, useTestServer } from '#testing';
 
-import { clientOf, startTestServer, useTestServer } from '#testing';
-
-const inbox = [];
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('bounce') ? new Error(`No mailbox <${address}>`) : null),
-  async onData(stream, { envelope }, done) {
-    inbox.push({ to: envelope.rcptTo[0].address, text: await text(stream) });
-    done();
-  },
-});
-await new Promise((listening) => smtp.listen(0, '127.0.0.1', listening));
-afterAll(() => smtp.close());
+const { inbox, env } = await startMailServer();
 
 describe('a real server', () => {
-  const env = {
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    MAIL_FROM: 'kvadrat@example.com',
-  };
   const server = useTestServer({ mode: 'serve', env });
   const verify = (email, code) => server.guest.post('/auth/verify', { email, code });
   async function mailedCode(email) {

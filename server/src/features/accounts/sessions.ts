@@ -13,6 +13,7 @@ export async function startSession(ctx: Context, userId: string): Promise<string
 
 export async function endSession(ctx: Context, sessionId: string): Promise<void> {
   await ctx.db.deleteFrom('sessions').where('token_hash', '=', sessionId).execute();
+  ctx.sockets.endSession(sessionId);
 }
 
 export const authenticate: Authenticate = async (ctx, token) => {

@@ -31,6 +31,12 @@ export function json<T>(value: T): RawBuilder<T> {
 export const platformMigrations = [
   statements(
     'create table instance (name text primary key, value text not null)',
+    // Socket.IO's PostgreSQL adapter relays large events between processes through this table.
+    `create unlogged table socket_io_attachments (
+      id bigserial unique,
+      created_at timestamptz default now(),
+      payload bytea
+    )`,
     `create table idempotent_replies (
       viewer_id text not null,
       key text not null,

@@ -87,8 +87,10 @@ export async function createHttpServer(
 
   const api: Api = {
     handle: (route, handler) => addRoute(http, ctx, authenticate, route, handler),
+    handleEvent: (event, handler) => ctx.sockets.on(event, handler),
     previewLink: webRoot ? await serveWebApp(http, ctx, webRoot) : () => undefined,
   };
   for (const feature of features) feature.routes?.(api);
+  http.addHook('preClose', ctx.sockets.listen(http.server, ctx, authenticate));
   return http;
 }

@@ -1,6 +1,6 @@
 import type { ErrorReply } from '@kvadrat/core/api';
 import { languageFor, type Language } from '@kvadrat/core/local';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError, notFound } from '../errors';
 
@@ -37,18 +37,28 @@ function asApiError(error: Error & { statusCode?: number; code?: string }): ApiE
   });
 }
 
-export function sendFailure(err: Error, request: FastifyRequest, reply: FastifyReply): void {
+/** What to tell the caller. A fault of our own is logged, and its details stay there. */
+export function failureReply(
+  err: Error,
+  language: Language,
+  log: FastifyBaseLogger,
+): { status: number; body: ErrorReply } {
   const { status, code, text, fields } = asApiError(err);
-  if (status >= 500 && !(err instanceof ApiError))
-    request.log.error({ err, req: request }, 'a request failed');
+  if (status >= 500 && !(err instanceof ApiError)) log.error({ err }, 'a request failed');
 
-  const language = languageOf(request);
   const worded = Object.entries(fields ?? {}).map(([field, problem]): [string, string] => [
     field,
     typeof problem === 'string' ? problem : problem[language],
   ]);
-  const body: ErrorReply = {
-    error: { code, message: text[language], fields: fields && Object.fromEntries(worded) },
+  return {
+    status,
+    body: {
+      error: { code, message: text[language], fields: fields && Object.fromEntries(worded) },
+    },
   };
+}
+
+export function sendFailure(err: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, body } = failureReply(err, languageOf(request), request.log);
   void reply.status(status).send(body);
 }

@@ -1,6 +1,7 @@
 import { fieldProblems, inLanguage, type Route } from '@kvadrat/core/api';
 import type { Language } from '@kvadrat/core/local';
 import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 
 import { ApiError, invalidField, notFound } from '../errors';
 import { tooLarge } from './failures';
@@ -26,13 +27,12 @@ async function readUpload(request: FastifyRequest, limit: number): Promise<Uploa
   }
 }
 
-function validated(
-  part: 'query' | 'body',
-  route: Route,
-  request: FastifyRequest,
+export function validated(
+  schema: z.ZodType | undefined,
+  given: unknown,
   language: Language,
 ): unknown {
-  const result = route[part]?.safeParse(request[part] ?? {}, inLanguage(language));
+  const result = schema?.safeParse(given ?? {}, inLanguage(language));
   if (!result?.error) return result?.data;
   const fields = fieldProblems(result.error);
   const names = Object.keys(fields).join(', ');
@@ -60,8 +60,8 @@ export async function readInput(
   if (params?.error) throw notFound();
   return {
     params: params?.data,
-    query: validated('query', route, request, language),
-    body: validated('body', route, request, language),
+    query: validated(route.query, request.query, language),
+    body: validated(route.body, request.body, language),
     upload: route.uploadLimit ? await readUpload(request, route.uploadLimit) : undefined,
   };
 }

@@ -1,5 +1,6 @@
-import type { Route, RouteOutput, ValidInput } from '@kvadrat/core/api';
+import type { ClientEvent, Route, RouteOutput, ValidInput } from '@kvadrat/core/api';
 import type { Language } from '@kvadrat/core/local';
+import type { z } from 'zod';
 
 import type { Context } from '../context';
 
@@ -42,6 +43,13 @@ export type Handler<R extends Route> = (
   request: ApiRequest<R>,
 ) => Promise<R['response'] extends 'file' ? FileReply : RouteOutput<R>>;
 
+export type SocketHandler<E extends ClientEvent> = (request: {
+  ctx: Context;
+  viewer: Viewer;
+  language: Language;
+  payload: z.output<E['payload']>;
+}) => Promise<z.output<E['reply']>>;
+
 /** The title, text and picture that a shared link shows. */
 export interface LinkPreview {
   title: string;
@@ -51,6 +59,7 @@ export interface LinkPreview {
 
 export interface Api {
   handle: <R extends Route>(route: R, handler: NoInfer<Handler<R>>) => void;
+  handleEvent: <E extends ClientEvent>(event: E, handler: NoInfer<SocketHandler<E>>) => void;
   /** Describes a page of the web app, such as `/listing/:id`, to apps that unfurl links. */
   previewLink: (
     path: string,

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { z } from 'zod';
 
 import { transaction, type Context } from '../context';
-import { ApiError, forbidden } from '../errors';
+import { forbidden, notSignedIn } from '../errors';
 import { hashOf } from '../signing';
 import { languageOf } from './failures';
 import { commitOnce, earlierReply, type KeyedRequest } from './idempotency';
@@ -38,11 +38,7 @@ async function admit(
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const viewer = token ? await authenticate(ctx, token) : null;
   if (route.access === 'guest') return viewer;
-  if (!viewer)
-    throw new ApiError(401, 'not_signed_in', {
-      bs: 'Prijavite se da nastavite.',
-      en: 'Sign in to continue.',
-    });
+  if (!viewer) throw notSignedIn();
   if (route.access === 'operator' && !viewer.isOperator) throw forbidden();
   return viewer;
 }

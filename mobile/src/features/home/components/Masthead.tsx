@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useServiceInfo } from '@/api';
+import { NotificationsButton } from '@/features/notifications';
 import { usePalette } from '@/theme';
 import { Badge, IconButton, Text } from '@/ui';
 
@@ -24,7 +25,10 @@ export function Masthead(): ReactElement {
         />
       </Svg>
       <Text variant="title">Kvadrat</Text>
-      <View className="flex-1">{isDemo && <Badge tone="caution" label={t('demo')} />}</View>
+      <View className="flex-1 justify-center">
+        {isDemo && <Badge tone="caution" label={t('demo')} />}
+      </View>
+      <NotificationsButton />
       <IconButton
         icon="person-circle-outline"
         label={t('profile')}

@@ -6,7 +6,7 @@ import { rememberUser, useUser } from '@/auth';
 import { useLanguage } from '@/i18n';
 
 /** Keeps the stored member current, and tells the server which language to write to them in. */
-export function AccountSync(): null {
+export function useAccountSync(): void {
   const userId = useUser()?.id;
   const language = useLanguage();
   const { data: fresh, refetch } = useRoute(getMe, {}, { enabled: Boolean(userId) });
@@ -20,5 +20,4 @@ export function AccountSync(): null {
         () => undefined,
       );
   }, [fresh, userId, language, refetch]);
-  return null;
 }
