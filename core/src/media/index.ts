@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute, queryNumber, text } from '../api';
 
 export const PHOTO_MOST_BYTES = 15 * 1024 * 1024;
-export const PHOTO_MOST_PIXELS = 120_000_000;
+export const PHOTO_MOST_PIXELS = 65_000_000;
 export const PHOTO_LONG_EDGE = 2048;
 
 /** The long edge of each stored copy of a photo. */

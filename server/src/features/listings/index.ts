@@ -3,12 +3,17 @@ import type { Feature } from '#platform';
 import { routes } from './routes';
 import { addSampleListings } from './sample';
 import { migrations } from './tables';
+import { forgetVisitors } from './views';
 
-export { findListing, toListing } from './reading';
+export { listingPublished, listingSold, listingWithdrawn, type ListingEvent } from './events';
+export { PAGE_SIZE, pastCursor } from './newest-first';
+export { plausibleListings, type PlausibleListing } from './plausible';
+export { exactPoint, findListing, toListing } from './reading';
 
 export const listings: Feature = {
   name: 'listings',
   migrations,
   routes,
+  jobs: [forgetVisitors],
   sample: addSampleListings,
 };

@@ -1,16 +1,11 @@
-import { id, moment } from '@kvadrat/core/api';
 import { fold } from '@kvadrat/core/local';
 import { searchListings } from '@kvadrat/core/search';
 import { sql } from 'kysely';
-import { z } from 'zod';
 
-import { decodeCursor, pageFrom, type Api } from '#platform';
+import { pageFrom, type Api } from '#platform';
 
-import { toListing } from '../listings';
+import { PAGE_SIZE, pastCursor, toListing } from '../listings';
 import { placeTree } from '../places';
-
-const PAGE_SIZE = 20;
-const sortKey = z.tuple([moment, id]);
 
 export function routes(api: Api): void {
   api.handle(searchListings, async ({ ctx, query }) => {
@@ -24,11 +19,8 @@ export function routes(api: Api): void {
       matches = matches.where('search_text', 'like', `%${word}%`);
     }
 
-    const after = decodeCursor(query.cursor, sortKey);
-    const unseen = after
-      ? matches.where(sql<boolean>`(created_at, id) < (${after[0]}, ${after[1]})`)
-      : matches;
-    const rows = await unseen
+    const rows = await matches
+      .where(pastCursor(query.cursor, 'created_at'))
       .selectAll()
       .orderBy('created_at', 'desc')
       .orderBy('id', 'desc')
