@@ -111,6 +111,8 @@ const backtestGroup = z.object({
 });
 export type BacktestGroup = z.infer<typeof backtestGroup>;
 
+const byConfidence = z.array(backtestGroup.extend({ confidence }));
+
 export const POOL_SIZES = ['3-4', '5-9', '10-49', '50+'] as const;
 
 /** The latest 15% of a register, valued from the sales before them. Empty groups are left out. */
@@ -123,8 +125,8 @@ export const backtestReport = errorFigures.extend({
   coverage_pct: z.number(),
   range_hit_pct: z.number().nullable(),
   plain_median: errorFigures,
-  by_type: z.array(backtestGroup.extend({ type: propertyType })),
+  by_type: z.array(backtestGroup.extend({ type: propertyType, by_confidence: byConfidence })),
   by_pool_size: z.array(backtestGroup.extend({ pool_size: z.enum(POOL_SIZES) })),
-  by_confidence: z.array(backtestGroup.extend({ confidence })),
+  by_confidence: byConfidence,
 });
 export type BacktestReport = z.infer<typeof backtestReport>;

@@ -1,71 +1,79 @@
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { metresBetween } from '@kvadrat/core/geo';
-import { monthsAfter, type Day } from '@kvadrat/core/local';
-import type { Comparable, EngineResult } from '@kvadrat/core/valuation';
+import type { Day } from '@kvadrat/core/local';
+import type { EngineResult, NearbySale } from '@kvadrat/core/valuation';
 
-import type { Sale, Subject } from './sale';
+import { borrowedEffects } from './borrowed-effects';
+import { compare } from './comparison';
+import { confidenceOf } from './confidence';
+import { explain, registerEffects } from './explanation';
+import type { ListingEffects } from './listing-model';
+import { best, dot, median, rounded, sum, weightedQuantile } from './maths/statistics';
+import { findContext, findPool, LEAST_SALES } from './pool';
+import type { RegisterModel } from './register-model';
+import { dayOfNumber, type Sale, type Subject } from './sale';
+import { saleAt, type SalesTable } from './sales-table';
 
-function percentile(sorted: number[], share: number): number {
-  const position = (sorted.length - 1) * share;
-  const [below = NaN, above = below] = sorted.slice(Math.floor(position));
-  return Math.round(below + (above - below) * (position % 1));
+const SHOWN = 10;
+/** This many sales of a pool stand for what is typical of it. */
+const TYPICAL_SAMPLE = 64;
+
+/** All that is known of the subject's type. */
+export interface Evidence {
+  table: SalesTable;
+  register: RegisterModel;
+  listings: ListingEffects | null;
 }
 
-export function estimate(sales: Sale[], subject: Subject, today: Day): EngineResult {
-  const since = monthsAfter(today, -24);
-  const candidates = sales
-    .filter((sale) => sale.type === subject.type && sale.sale_date >= since)
-    .map((sale): Sale & Comparable => {
-      const per_m2 = Math.round(sale.price_bam / sale.area_m2);
-      return {
-        ...sale,
-        distance_m: Math.round(metresBetween(subject, sale)),
-        per_m2,
-        adjusted_per_m2: per_m2,
-      };
-    })
-    .sort((a, b) => a.distance_m - b.distance_m);
-  const radius_km = candidates.filter(({ distance_m }) => distance_m <= 1500).length >= 5 ? 1.5 : 3;
-  const pool = candidates.filter(({ distance_m }) => distance_m <= radius_km * 1000);
-  if (pool.length < 3)
+/** Whole KM, except for land so cheap that a whole KM would be over a percent of its price. */
+const money = (perM2: number): number => Math.max(0.01, rounded(perM2, perM2 < 100 ? 2 : 0));
+
+function describe(sale: Sale, subject: Subject): NearbySale {
+  const { id, lat, lng, is_approximate, sale_date, area_m2, price_bam } = sale;
+  return { id, lat, lng, is_approximate, distance_m: Math.round(metresBetween(subject, sale)), sale_date, area_m2, price_bam, per_m2: money(price_bam / area_m2) };
+}
+
+export function estimate({ table, register, listings }: Evidence, subject: Subject, today: Day): EngineResult {
+  const { members, radius_km } = findPool(table, subject, today);
+  if (members.length < LEAST_SALES) {
+    const context = findContext(table, subject, today).map((index) => saleAt(table, index));
     return {
       status: 'not_enough_data',
-      comparable_count: pool.length,
-      nearest_sales: candidates.slice(0, 5),
-      uses_sample_data: candidates.slice(0, 5).some(({ is_sample }) => is_sample),
+      comparable_count: members.length,
+      nearest_sales: context.map((sale) => describe(sale, subject)).sort((a, b) => a.distance_m - b.distance_m),
+      uses_sample_data: context.some(({ is_sample }) => is_sample),
     };
+  }
 
-  const prices = pool.map(({ per_m2 }) => per_m2).sort((a, b) => a - b);
-  const [low, per_m2, high] = [
-    percentile(prices, 0.2),
-    percentile(prices, 0.5),
-    percentile(prices, 0.8),
-  ];
-  const isHigh = pool.length >= 10 && (high - low) / per_m2 <= 0.2;
+  const comparison = compare(register, table, members, subject, today);
+  const { sales, weights } = comparison;
+  const borrowed = borrowedEffects(subject, sales, register.fitted, listings);
+  const shift = sum(borrowed.map(({ change }) => change));
+  const adjusted = comparison.adjusted.map((price) => price + shift);
+
+  const centre = dot(weights, adjusted);
+  const margin = register.reach * comparison.deviation;
+  const range = {
+    per_m2: money(Math.exp(centre)),
+    low: money(Math.exp(Math.min(centre - margin, weightedQuantile(adjusted, weights, 0.2)))),
+    high: money(Math.exp(Math.max(centre + margin, weightedQuantile(adjusted, weights, 0.8)))),
+  };
+  const median_per_m2 = money(median(members.map((index) => table.price[index]! / table.area[index]!)));
+  const typicalSales = members.slice(0, TYPICAL_SAMPLE).map((index) => saleAt(table, index));
+
   return {
     status: 'ok',
-    per_m2,
-    total: Math.round(per_m2 * subject.area_m2),
-    low,
-    high,
-    confidence: isHigh ? 'high' : pool.length >= 5 && pool.length <= 9 ? 'medium' : 'low',
-    confidence_reason: isHigh
-      ? 'many_sales_agree'
-      : pool.length < 5
-        ? 'few_sales'
-        : pool.length < 10
-          ? 'several_sales'
-          : 'sales_disagree',
-    spread_pct: (100 * (high - low)) / per_m2,
+    ...range,
+    total: Math.round(range.per_m2 * subject.area_m2),
+    ...confidenceOf(members.length, range),
+    spread_pct: rounded((100 * (range.high - range.low)) / range.per_m2, 2),
     measured: null,
-    newest_sale_date: pool.reduce(
-      (newest, { sale_date }) => (sale_date > newest ? sale_date : newest),
-      since,
-    ),
-    median_per_m2: per_m2,
+    median_per_m2,
     radius_km,
-    comparable_count: pool.length,
-    adjustments: [],
-    comparables: pool.slice(0, 10),
-    uses_sample_data: pool.some(({ is_sample }) => is_sample),
+    comparable_count: members.length,
+    adjustments: explain([...registerEffects(register.features, comparison, typicalSales), ...borrowed], range.per_m2 / median_per_m2),
+    comparables: best([...sales.keys()], SHOWN, (i) => weights[i]!).map((i) => ({ ...describe(sales[i]!, subject), adjusted_per_m2: money(Math.exp(adjusted[i]!)) })),
+    newest_sale_date: dayOfNumber(members.reduce((newest, index) => Math.max(newest, table.day[index]!), -Infinity)),
+    uses_sample_data: members.some((index) => table.isSample[index] === 1),
   };
 }

@@ -1,5 +1,5 @@
 export { backtest } from './backtest';
-export { estimate } from './estimate';
+export { estimate } from './old';
 export { fitModel, MODEL_FORMAT, type Model } from './model';
 export { findOutliers, type OutlierReason } from './outliers';
 export type { Offer, Sale, Subject } from './sale';

@@ -10,7 +10,7 @@ import {
 } from '@kvadrat/core/valuation';
 
 import type { Sale } from './sale';
-import { mean, median, rounded, sum } from './statistics';
+import { mean, median, rounded, sum } from './maths/statistics';
 
 /** A sale, and what was estimated without knowing of it. */
 export interface Trial {
@@ -52,7 +52,7 @@ function errorFigures(trials: Trial[], guess: Guess): ErrorFigures {
   };
 }
 
-export function groupFigures(trials: Trial[]): BacktestGroup {
+function groupFigures(trials: Trial[]): BacktestGroup {
   return {
     valued: trials.length,
     mdape_pct: percent(median(errorsOf(trials, estimated))),
@@ -66,15 +66,15 @@ function poolSize({ estimate: { comparable_count: count } }: Trial): (typeof POO
   return count < 50 ? '10-49' : '50+';
 }
 
-export function summarise(
-  trials: Trial[],
-  split: { split_date: Day | null; trained: number; tested: number },
-): BacktestReport {
-  const by = <Key>(keys: readonly Key[], keyOf: (trial: Trial) => Key): [Key, BacktestGroup][] =>
-    keys.flatMap((key) => {
-      const group = trials.filter((trial) => keyOf(trial) === key);
-      return group.length > 0 ? [[key, groupFigures(group)]] : [];
-    });
+function grouped<Key>(trials: Trial[], keys: readonly Key[], keyOf: (trial: Trial) => Key): [Key, Trial[]][] {
+  return keys.map((key): [Key, Trial[]] => [key, trials.filter((trial) => keyOf(trial) === key)]).filter(([, group]) => group.length > 0);
+}
+
+function byConfidence(trials: Trial[]): BacktestReport['by_confidence'] {
+  return grouped(trials, confidence.options, ({ estimate }) => estimate.confidence).map(([level, group]) => ({ confidence: level, ...groupFigures(group) }));
+}
+
+export function summarise(trials: Trial[], split: Pick<BacktestReport, 'split_date' | 'trained' | 'tested'>): BacktestReport {
   return {
     ...split,
     valued: trials.length,
@@ -82,13 +82,8 @@ export function summarise(
     ...errorFigures(trials, estimated),
     range_hit_pct: trials.length > 0 ? rangeHit(trials) : null,
     plain_median: errorFigures(trials, plainMedian),
-    by_type: by(PROPERTY_TYPES, ({ sale }) => sale.type).map(([type, group]) => ({
-      type,
-      ...group,
-    })),
-    by_pool_size: by(POOL_SIZES, poolSize).map(([pool_size, group]) => ({ pool_size, ...group })),
-    by_confidence: by(confidence.options, ({ estimate }) => estimate.confidence).map(
-      ([level, group]) => ({ confidence: level, ...group }),
-    ),
+    by_type: grouped(trials, PROPERTY_TYPES, ({ sale }) => sale.type).map(([type, group]) => ({ type, ...groupFigures(group), by_confidence: byConfidence(group) })),
+    by_pool_size: grouped(trials, POOL_SIZES, poolSize).map(([pool_size, group]) => ({ pool_size, ...groupFigures(group) })),
+    by_confidence: byConfidence(trials),
   };
 }

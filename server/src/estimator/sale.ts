@@ -1,5 +1,9 @@
-import type { Facts, PropertyType } from '@kvadrat/core/catalogue';
+import { PROPERTY_TYPES, type Facts, type PropertyType } from '@kvadrat/core/catalogue';
+import { METRES_PER_DEGREE, type Point } from '@kvadrat/core/geo';
 import type { Day } from '@kvadrat/core/local';
+
+import { stir } from './maths/hash';
+import { median } from './maths/statistics';
 
 /** A property to value. It has no price, so an asking price cannot reach its own estimate. */
 export interface Subject {
@@ -24,4 +28,50 @@ export interface Sale extends Subject {
 export interface Offer extends Subject {
   owner_id: string;
   price_bam: number;
+}
+
+type Priced = Sale | Offer;
+
+export const logPricePerM2 = ({ price_bam, area_m2 }: Priced): number => Math.log(price_bam / area_m2);
+
+export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000;
+export const dayOfNumber = (days: number): Day => new Date(days * 86_400_000).toISOString().slice(0, 10);
+export const yearOfNumber = (days: number): number => 1970 + days / 365.25;
+export const yearOf = (day: Day): number => yearOfNumber(dayNumber(day));
+
+/** Kilometres east and north on a flat map that is true to scale at the given latitude. */
+export function project({ lat, lng }: Point, latitude: number): [east: number, north: number] {
+  const kmPerDegree = METRES_PER_DEGREE / 1000;
+  return [lng * kmPerDegree * Math.cos((latitude * Math.PI) / 180), lat * kmPerDegree];
+}
+
+/** A whole degree, so that one more sale does not move the map. */
+export const middleLatitude = (points: readonly Point[]): number => Math.round(median(points.map(({ lat }) => lat))) || 0;
+
+export function fingerprint({ lat, lng, area_m2, price_bam }: Priced): number {
+  return stir(stir(stir(stir(1, lat * 1e6), lng * 1e6), area_m2 * 100), price_bam);
+}
+
+const nameOf = (item: Priced): string =>
+  'id' in item ? item.sale_date + item.id : item.owner_id + JSON.stringify(item.facts);
+
+/**
+ * An order that looks random but follows from the content, so the order of rows never matters.
+ * With `about`, a sample of about that many.
+ */
+export function shuffled<T extends Priced>(items: readonly T[], about = items.length): T[] {
+  return items
+    .filter((item) => fingerprint(item) / 2 ** 32 < about / items.length)
+    .map((item) => ({ item, key: fingerprint(item) >>> 2 }))
+    .sort((a, b) => a.key - b.key || (nameOf(a.item) < nameOf(b.item) ? -1 : 1))
+    .map(({ item }) => item);
+}
+
+export function byType<T extends Subject, Result>(
+  items: readonly T[],
+  make: (items: T[], type: PropertyType) => Result,
+): Record<PropertyType, Result> {
+  return Object.fromEntries(
+    PROPERTY_TYPES.map((type) => [type, make(items.filter((item) => item.type === type), type)]),
+  ) as Record<PropertyType, Result>;
 }
