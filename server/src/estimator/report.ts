@@ -1,5 +1,4 @@
 import { PROPERTY_TYPES } from '@kvadrat/core/catalogue';
-import type { Day } from '@kvadrat/core/local';
 import {
   confidence,
   POOL_SIZES,
@@ -66,15 +65,26 @@ function poolSize({ estimate: { comparable_count: count } }: Trial): (typeof POO
   return count < 50 ? '10-49' : '50+';
 }
 
-function grouped<Key>(trials: Trial[], keys: readonly Key[], keyOf: (trial: Trial) => Key): [Key, Trial[]][] {
-  return keys.map((key): [Key, Trial[]] => [key, trials.filter((trial) => keyOf(trial) === key)]).filter(([, group]) => group.length > 0);
+function grouped<Key>(
+  trials: Trial[],
+  keys: readonly Key[],
+  keyOf: (trial: Trial) => Key,
+): [Key, Trial[]][] {
+  return keys
+    .map((key): [Key, Trial[]] => [key, trials.filter((trial) => keyOf(trial) === key)])
+    .filter(([, group]) => group.length > 0);
 }
 
 function byConfidence(trials: Trial[]): BacktestReport['by_confidence'] {
-  return grouped(trials, confidence.options, ({ estimate }) => estimate.confidence).map(([level, group]) => ({ confidence: level, ...groupFigures(group) }));
+  return grouped(trials, confidence.options, ({ estimate }) => estimate.confidence).map(
+    ([level, group]) => ({ confidence: level, ...groupFigures(group) }),
+  );
 }
 
-export function summarise(trials: Trial[], split: Pick<BacktestReport, 'split_date' | 'trained' | 'tested'>): BacktestReport {
+export function summarise(
+  trials: Trial[],
+  split: Pick<BacktestReport, 'split_date' | 'trained' | 'tested'>,
+): BacktestReport {
   return {
     ...split,
     valued: trials.length,
@@ -82,8 +92,15 @@ export function summarise(trials: Trial[], split: Pick<BacktestReport, 'split_da
     ...errorFigures(trials, estimated),
     range_hit_pct: trials.length > 0 ? rangeHit(trials) : null,
     plain_median: errorFigures(trials, plainMedian),
-    by_type: grouped(trials, PROPERTY_TYPES, ({ sale }) => sale.type).map(([type, group]) => ({ type, ...groupFigures(group), by_confidence: byConfidence(group) })),
-    by_pool_size: grouped(trials, POOL_SIZES, poolSize).map(([pool_size, group]) => ({ pool_size, ...groupFigures(group) })),
+    by_type: grouped(trials, PROPERTY_TYPES, ({ sale }) => sale.type).map(([type, group]) => ({
+      type,
+      ...groupFigures(group),
+      by_confidence: byConfidence(group),
+    })),
+    by_pool_size: grouped(trials, POOL_SIZES, poolSize).map(([pool_size, group]) => ({
+      pool_size,
+      ...groupFigures(group),
+    })),
     by_confidence: byConfidence(trials),
   };
 }

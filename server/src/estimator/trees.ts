@@ -8,13 +8,26 @@ export interface Question {
   times: number;
 }
 
-/** A node is `[value]`, or `[value, question, threshold, at or below, above]`. */
-export type Tree = [number] | [number, number, number, Tree, Tree];
-
+/** Trees as columns of nodes. A node's lower branch comes straight after it. */
 export interface Forest {
   questions: Question[];
-  trees: Tree[];
+  roots: number[];
+  values: number[];
+  /** The question that each node asks, or −1 for a leaf. */
+  asks: number[];
+  thresholds: number[];
+  /** The node to go to when the answer is above the threshold. */
+  above: number[];
 }
+
+export const emptyForest = (questions: Question[]): Forest => ({
+  questions,
+  roots: [],
+  values: [],
+  asks: [],
+  thresholds: [],
+  above: [],
+});
 
 export function questionsFor(features: readonly Feature[]): Question[] {
   const at = (key: string): number => features.findIndex(({ factor }) => factor === key);
@@ -28,16 +41,22 @@ export function questionsFor(features: readonly Feature[]): Question[] {
   ].filter(({ feature, other }) => feature >= 0 && other >= 0);
 }
 
-export const answer = ({ feature, other, times }: Question, row: Row): number => row[feature]! + times * row[other]!;
+export const answer = ({ feature, other, times }: Question, row: Row): number =>
+  row[feature]! + times * row[other]!;
 
 /** Adds each step on the row's way down each tree to the feature that decided the step. */
-export function addForestEffects({ questions, trees }: Forest, row: Row, effects: number[]): void {
-  const answers = questions.map((question) => answer(question, row));
-  for (let node of trees) {
-    while (node.length === 5) {
-      const next: Tree = answers[node[1]]! <= node[2] ? node[3] : node[4];
-      effects[questions[node[1]]!.feature]! += next[0] - node[0];
+export function addForestEffects(forest: Forest, row: Row, effects: number[]): void {
+  const { questions, roots, values, asks, thresholds, above } = forest;
+  const answers = new Float64Array(questions.length);
+  questions.forEach((question, i) => (answers[i] = answer(question, row)));
+  const steps = new Float64Array(questions.length);
+  for (let tree = 0; tree < roots.length; tree += 1) {
+    let node = roots[tree]!;
+    for (let question = asks[node]!; question >= 0; question = asks[node]!) {
+      const next = answers[question]! > thresholds[node]! ? above[node]! : node + 1;
+      steps[question]! += values[next]! - values[node]!;
       node = next;
     }
   }
+  questions.forEach(({ feature }, i) => (effects[feature]! += steps[i]!));
 }

@@ -3,12 +3,19 @@ import type { PropertyType } from '@kvadrat/core/catalogue';
 
 import { curveEffects, type Ramp } from '../curves';
 import { EAST, NORTH, rowOf, TIME, typicalRow, type Row } from '../features';
-import { covariance, doubtOf, STARTING_LIKENESS, weigher, type Likeness, type Traits } from '../likeness';
+import {
+  covariance,
+  doubtOf,
+  STARTING_LIKENESS,
+  weigher,
+  type Likeness,
+  type Traits,
+} from '../likeness';
 import { buildKdTree, nearest, type Position } from '../maths/kd-tree';
 import { best, quantile, sum } from '../maths/statistics';
 import { traitsReader, type RegisterModel } from '../register-model';
 import { fingerprint, logPricePerM2, yearOf, type Sale } from '../sale';
-import { questionsFor } from '../trees';
+import { emptyForest, questionsFor } from '../trees';
 import { contrastsOf, differences, scaleOf, type Contrasts } from './contrasts';
 import { factPriors, fitCurves, marketPriors } from './fit-curves';
 import { growForest } from './grow-forest';
@@ -37,16 +44,33 @@ function trendOf(ramps: readonly Ramp[], rows: readonly Row[]): RegisterModel['t
 export function fitRegister(type: PropertyType, sales: readonly Sale[]): RegisterModel {
   const layout = layoutFor(type, sales, LEAST_VARIETY);
   const stated = sales.map((sale) => rowOf(layout, sale, yearOf(sale.sale_date)));
-  const typical = typicalRow(stated, layout.features.map(() => 0));
+  const typical = typicalRow(
+    stated,
+    layout.features.map(() => 0),
+  );
   if (sales.length < 3) {
-    return { ...layout, typical, ramps: [], forest: { questions: [], trees: [] }, trend: { until: 0, slope: 0 }, likeness: STARTING_LIKENESS, scale: 0.15, reach: 1 };
+    return {
+      ...layout,
+      typical,
+      ramps: [],
+      forest: emptyForest([]),
+      trend: { until: 0, slope: 0 },
+      likeness: STARTING_LIKENESS,
+      scale: 0.15,
+      reach: 1,
+    };
   }
 
   const tree = buildKdTree(stated, positionOf);
-  const candidates = stated.map((row, i) => nearest(tree, positionOf(row), CANDIDATES, (j) => j !== i));
+  const candidates = stated.map((row, i) =>
+    nearest(tree, positionOf(row), CANDIDATES, (j) => j !== i),
+  );
   const rows = filledFromNeighbours(stated, candidates, typical);
   const prices = Float64Array.from(sales, logPricePerM2);
-  const priors = [...marketPriors(rows), ...factPriors(type, layout.features, stated, (factor) => layout.fitted.includes(factor))];
+  const priors = [
+    ...marketPriors(rows),
+    ...factPriors(type, layout.features, stated, (factor) => layout.fitted.includes(factor)),
+  ];
 
   const traitsUnder = (ramps: Ramp[]): Traits[] => {
     const read = traitsReader({ ...layout, ramps });
@@ -54,10 +78,19 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
   };
   const mostAlike = (likeness: Likeness, traits: Traits[], i: number, count: number): number[] =>
     best(candidates[i]!, count, (j) => covariance(likeness, traits[i]!, traits[j]!));
-  const fitWith = (likeness: Likeness, traits: Traits[], doubts: Float64Array, width: number): { contrasts: Contrasts; ramps: Ramp[]; residuals: Float64Array; errors: Float64Array } => {
+  const fitWith = (
+    likeness: Likeness,
+    traits: Traits[],
+    doubts: Float64Array,
+    width: number,
+  ): { contrasts: Contrasts; ramps: Ramp[]; residuals: Float64Array; errors: Float64Array } => {
     const contrasts = contrastsOf(rows.length, width, (i) => {
       const neighbours = mostAlike(likeness, traits, i, width);
-      const { weights, variance } = weigher(likeness, traits[i]!, neighbours.map((j) => traits[j]!))(neighbours.map((j) => doubts[j]!));
+      const { weights, variance } = weigher(
+        likeness,
+        traits[i]!,
+        neighbours.map((j) => traits[j]!),
+      )(neighbours.map((j) => doubts[j]!));
       return { neighbours, weights, variance };
     });
     const ramps = fitCurves(priors, rows, prices, contrasts);
@@ -66,9 +99,14 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
   };
 
   // A rough fit first, to tell which sales are alike and which prices are doubtful.
-  const rough = fitWith(STARTING_LIKENESS, traitsUnder([]), prices.map(() => 1), ROUGH_NEIGHBOURS);
+  const rough = fitWith(
+    STARTING_LIKENESS,
+    traitsUnder([]),
+    prices.map(() => 1),
+    ROUGH_NEIGHBOURS,
+  );
   const roughScale = scaleOf(rough.errors);
-  const doubts = rough.errors.map((error) => Math.max(1,doubtOf(error / roughScale)));
+  const doubts = rough.errors.map((error) => Math.max(1, doubtOf(error / roughScale)));
   const traits = traitsUnder(rough.ramps);
   const likeness = tuneLikeness(rows.length, (i) => {
     const neighbours = mostAlike(STARTING_LIKENESS, traits, i, NEIGHBOURS);
@@ -87,7 +125,12 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     ...layout,
     typical,
     ramps,
-    forest: growForest(questionsFor(layout.features), { rows, fingerprints: sales.map(fingerprint), residuals, contrasts }),
+    forest: growForest(questionsFor(layout.features), {
+      rows,
+      fingerprints: sales.map(fingerprint),
+      residuals,
+      contrasts,
+    }),
     trend: trendOf(ramps, rows),
     likeness,
     scale,

@@ -3,7 +3,7 @@ import type { Row } from '../features';
 import { doubtOf } from '../likeness';
 import { draw } from '../maths/hash';
 import { ascending, rounded } from '../maths/statistics';
-import { answer, type Forest, type Question, type Tree } from '../trees';
+import { answer, emptyForest, type Forest, type Question } from '../trees';
 import { blame, differences, scaleOf, type Contrasts } from './contrasts';
 
 const BINS = 128;
@@ -25,7 +25,8 @@ function binned(question: Question, rows: readonly Row[]): Binned {
   const answers = rows.map((row) => answer(question, row));
   const sorted = ascending(answers);
   const cuts = new Set<number>();
-  for (let bin = 1; bin < BINS; bin += 1) cuts.add(sorted[Math.floor((bin * sorted.length) / BINS)]!);
+  for (let bin = 1; bin < BINS; bin += 1)
+    cuts.add(sorted[Math.floor((bin * sorted.length) / BINS)]!);
   const thresholds = [...cuts];
   const bins = new Uint8Array(rows.length);
   answers.forEach((value, i) => {
@@ -43,7 +44,13 @@ function binned(question: Question, rows: readonly Row[]): Binned {
 const sums = new Float64Array(BINS);
 const counts = new Uint32Array(BINS);
 
-function bestCut({ thresholds, bins }: Binned, members: Uint32Array, pulls: Float64Array, total: number, luck: number): { bin: number; gain: number } {
+function bestCut(
+  { thresholds, bins }: Binned,
+  members: Uint32Array,
+  pulls: Float64Array,
+  total: number,
+  luck: number,
+): { bin: number; gain: number } {
   sums.fill(0);
   counts.fill(0);
   for (let m = 0; m < members.length; m += 1) {
@@ -57,9 +64,12 @@ function bestCut({ thresholds, bins }: Binned, members: Uint32Array, pulls: Floa
   for (let bin = 0, sum = 0, count = 0; bin < thresholds.length; bin += 1) {
     sum += sums[bin]!;
     count += counts[bin]!;
-    if (count < LEAST_IN_LEAF || bin % stride !== Math.floor(luck*stride)) continue;
+    if (count < LEAST_IN_LEAF || bin % stride !== Math.floor(luck * stride)) continue;
     if (members.length - count < LEAST_IN_LEAF) break;
-    const gain = sum ** 2 / (count + LEAF_PRIOR) + (total - sum) ** 2 / (members.length - count + LEAF_PRIOR) - unsplit;
+    const gain =
+      sum ** 2 / (count + LEAF_PRIOR) +
+      (total - sum) ** 2 / (members.length - count + LEAF_PRIOR) -
+      unsplit;
     if (gain > best.gain) [best.bin, best.gain] = [bin, gain];
   }
   return best;
@@ -87,19 +97,23 @@ export interface Training {
 }
 
 /** Gradient boosting on the contrasts: it learns what the curves miss, such as a lift by floor. */
-export function growForest(questions: Question[], { rows, fingerprints, residuals, contrasts }: Training): Forest {
+export function growForest(
+  questions: Question[],
+  { rows, fingerprints, residuals, contrasts }: Training,
+): Forest {
   const columns = questions.map((question) => binned(question, rows));
   const left = residuals.slice();
   const scale = scaleOf(differences(contrasts, left));
   const everyone = new Uint32Array(rows.length).map((_, i) => i);
-  const rounds = rows.length < 200 ? 0 : Math.min(150, Math.round(1.5*Math.sqrt(rows.length)));
-  const step = RATE / (contrasts.precisions.reduce((a,b)=>a+b*b,0)/rows.length);
+  const rounds = rows.length < 200 ? 0 : Math.min(150, Math.round(1.5 * Math.sqrt(rows.length)));
+  const step = RATE / (contrasts.precisions.reduce((a, b) => a + b * b, 0) / rows.length);
   const leastGain = 0 * scale ** 2;
 
-  const trees = Array.from({ length: rounds }, (_, round) => {
+  const forest = emptyForest(questions);
+  for (let round = 0; round < rounds; round += 1) {
     const errors = differences(contrasts, left).map((error) => error / doubtOf(error / scale));
     const pulls = blame(contrasts, errors);
-    const grow = (members: Uint32Array, all: Uint32Array, node: number): Tree => {
+    const grow = (members: Uint32Array, all: Uint32Array, node: number): void => {
       let total = 0;
       for (let m = 0; m < members.length; m += 1) total += pulls[members[m]!]!;
       const value = rounded((step * total) / (members.length + LEAF_PRIOR), 5) || 0;
@@ -113,15 +127,26 @@ export function growForest(questions: Question[], { rows, fingerprints, residual
         });
       }
       const column = columns[best.question];
+      const at = forest.values.push(value) - 1;
+      forest.asks.push(best.question);
+      forest.thresholds.push(column?.thresholds[best.bin] ?? 0);
+      forest.above.push(0);
       if (!column) {
         for (let m = 0; m < all.length; m += 1) left[all[m]!]! -= value;
-        return [value];
+        return;
       }
       const [membersBelow, membersAbove] = divide(members, column.bins, best.bin);
       const [allBelow, allAbove] = divide(all, column.bins, best.bin);
-      return [value, best.question, column.thresholds[best.bin]!, grow(membersBelow, allBelow, 2 * node), grow(membersAbove, allAbove, 2 * node + 1)];
+      grow(membersBelow, allBelow, 2 * node);
+      forest.above[at] = forest.values.length;
+      grow(membersAbove, allAbove, 2 * node + 1);
     };
-    return grow(everyone.filter((i) => draw(fingerprints[i]!, round) < SHARE_OF_SALES), everyone.slice(), 1);
-  });
-  return { questions, trees };
+    forest.roots.push(forest.values.length);
+    grow(
+      everyone.filter((i) => draw(fingerprints[i]!, round) < SHARE_OF_SALES),
+      everyone.slice(),
+      1,
+    );
+  }
+  return forest;
 }
