@@ -8,6 +8,7 @@ import type { ImportReport } from '@kvadrat/core/register';
 import { defineTask, type Context } from '#platform';
 
 import { readTable } from '../../tables';
+import { awaitFollowers } from './changes';
 import { storeSales, type NewSale } from './sales';
 
 const saleRow = point
@@ -40,6 +41,7 @@ export async function importSales(ctx: Context, bytes: Uint8Array): Promise<Impo
       });
   }
   const imported = await storeSales(ctx, sales);
+  await awaitFollowers(ctx);
   return { imported, unchanged: sales.length - imported, excluded };
 }
 

@@ -6,7 +6,8 @@ import { addSampleSales } from './sample';
 import { migrations } from './tables';
 
 export { importSalesFile } from './importing';
-export { registerChanged, usableSales } from './sales';
+export { afterRegisterChange, registerChanged } from './changes';
+export { loadUsableSales, usableSaleBatches, usableSales } from './sales';
 
 export const register: Feature = {
   name: 'register',

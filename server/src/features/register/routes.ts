@@ -5,16 +5,16 @@ import { notFound, type Api } from '#platform';
 import { importSales } from './importing';
 
 export function routes(api: Api): void {
-  api.handle(startRegisterImport, ({ upload, commit }) =>
-    commit(async (ctx) => {
-      const report = await importSales(ctx, upload.bytes);
+  api.handle(startRegisterImport, async ({ ctx, upload, commit }) => {
+    const report = await importSales(ctx, upload.bytes);
+    return commit(async (ctx) => {
       return ctx.db
         .insertInto('registry_imports')
         .values({ report })
         .returning('id')
         .executeTakeFirstOrThrow();
-    }),
-  );
+    });
+  });
 
   api.handle(getRegisterImport, async ({ ctx, params: { id } }) => {
     const found = await ctx.db

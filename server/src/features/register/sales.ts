@@ -1,7 +1,8 @@
-import { defineEvent, emit, sharedCache, transaction, type Context } from '#platform';
+import { emit, sharedCache, transaction, type Context } from '#platform';
 
 import type { Sale } from '../../estimator';
 import { placeTree } from '../places';
+import { registerChanged } from './changes';
 
 export type NewSale = Omit<Sale, 'id'> & { source_ref: string };
 
@@ -9,8 +10,6 @@ export type NewSale = Omit<Sale, 'id'> & { source_ref: string };
 export const usableSales = sharedCache<Sale[]>('sales', ({ db }) =>
   db.selectFrom('registry_sales').selectAll().execute(),
 );
-
-export const registerChanged = defineEvent<Record<string, never>>('register-changed');
 
 const BATCH_SIZE = 250;
 
@@ -35,3 +34,9 @@ export function storeSales(ctx: Context, sales: NewSale[]): Promise<number> {
     return added;
   });
 }
+
+export async function* usableSaleBatches(ctx: Context): AsyncGenerator<Sale[]> {
+  yield await usableSales.read(ctx);
+}
+
+export const loadUsableSales = usableSales.read;
