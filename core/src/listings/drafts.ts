@@ -47,7 +47,7 @@ export const saveDraft = defineRoute({
   summary: 'Save a draft under an id that the client made. Answers with the later-edited copy',
   access: 'member',
   params: idParams,
-  body: draftFields.extend({ edited_at: moment }),
+  body: draftFields.extend({ edited_at: moment.refine((edited) => Date.parse(edited) >= 0) }),
   response: draft,
 });
 

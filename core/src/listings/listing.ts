@@ -31,7 +31,7 @@ export const listing = z.object({
   title: z.string(),
   description: z.string(),
   price_bam: z.number(),
-  /** The price before the latest change. */
+  /** The price before the latest change, unless that one was a likely slip. */
   previous_price_bam: z.number().nullable(),
   status: listingStatus,
   sold_price_bam: z.number().nullable(),

@@ -49,16 +49,13 @@ const TIMES_OFF_ESTIMATE = 4;
 
 function usualRange({ deal, type, area_m2 }: AskingPrice, estimatedTotal?: number): Range {
   if (deal === 'short_stay') return KM_PER_NIGHT[type];
+  if (deal === 'sale' && estimatedTotal)
+    return [estimatedTotal / TIMES_OFF_ESTIMATE, estimatedTotal * TIMES_OFF_ESTIMATE];
   const [least, most] = KM_PER_M2[deal][type];
-  const anywhere: Range = [Math.max(least * area_m2, LEAST_TOTAL[deal]), most * area_m2];
-  if (deal !== 'sale' || !estimatedTotal) return anywhere;
-  return [
-    Math.max(anywhere[0], estimatedTotal / TIMES_OFF_ESTIMATE),
-    Math.min(anywhere[1], estimatedTotal * TIMES_OFF_ESTIMATE),
-  ];
+  return [Math.max(least * area_m2, LEAST_TOTAL[deal]), most * area_m2];
 }
 
-/** Says whether a price looks mistyped. For a sale, an estimate of the total narrows what is usual. */
+/** Says whether a price looks mistyped. For a sale, an estimate of the total sets what is usual. */
 export function likelyPriceSlip(asking: AskingPrice, estimatedTotal?: number): PriceSlip | null {
   const { deal, area_m2, price_bam } = asking;
   const [least, most] = usualRange(asking, estimatedTotal);

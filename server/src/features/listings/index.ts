@@ -1,5 +1,6 @@
 import type { Feature } from '#platform';
 
+import { askIfStillAvailable } from './reminders';
 import { routes } from './routes';
 import { addSampleListings } from './sample';
 import { migrations } from './tables';
@@ -14,6 +15,6 @@ export const listings: Feature = {
   name: 'listings',
   migrations,
   routes,
-  jobs: [forgetVisitors],
+  jobs: [askIfStillAvailable, forgetVisitors],
   sample: addSampleListings,
 };

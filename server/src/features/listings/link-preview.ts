@@ -30,7 +30,9 @@ export const previewListing: Parameters<Api['previewLink']>[1] = async (ctx, par
   const property = `${TYPE_LABELS[listing.type].bs}, ${formatArea(listing.area_m2, 'bs')}`;
   return {
     title: `${listing.title || property} · ${priceOf(listing)}`,
-    description: [DEAL_LABELS[listing.deal].bs, property, shortPlaceName(listing.place)].join(' · '),
+    description: [DEAL_LABELS[listing.deal].bs, property, shortPlaceName(listing.place)].join(
+      ' · ',
+    ),
     image: cover && atSize(cover, 'medium'),
   };
 };

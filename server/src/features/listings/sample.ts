@@ -35,7 +35,12 @@ const SCENES_OF: Record<PropertyType, Scene[]> = {
   land: ['meadow'],
 };
 const ROOM_OF: Record<Scene, PhotoRoom | null> = {
-  block: 'exterior', house: 'exterior', shop: 'exterior', room: 'living_room', kitchen: 'kitchen', meadow: null,
+  block: 'exterior',
+  house: 'exterior',
+  shop: 'exterior',
+  room: 'living_room',
+  kitchen: 'kitchen',
+  meadow: null,
 };
 
 async function drawAlbum(ctx: Context, ownerId: string): Promise<Map<Scene, string[]>> {
@@ -44,7 +49,10 @@ async function drawAlbum(ctx: Context, ownerId: string): Promise<Map<Scene, stri
     const photos = await Promise.all(
       PALETTES.map(async (palette) => storePhoto(ctx, ownerId, await drawScene(scene, palette))),
     );
-    album.set(scene, photos.map(({ file }) => publicUrl(file)));
+    album.set(
+      scene,
+      photos.map(({ file }) => publicUrl(file)),
+    );
   }
   return album;
 }

@@ -60,8 +60,9 @@ export async function updateRow(
 ): Promise<ListingRow> {
   const now = ctx.now().toISOString();
   const after = { ...before, ...changes };
-  if (after.price_bam !== before.price_bam) after.previous_price_bam = before.price_bam;
-  // A rent is no drop from a sale price.
+  // Neither a corrected slip nor a rent that follows a sale price is a price drop.
+  if (after.price_bam !== before.price_bam)
+    after.previous_price_bam = before.price_unusual ? null : before.price_bam;
   if (after.deal !== before.deal) after.previous_price_bam = null;
 
   const row = await ctx.db

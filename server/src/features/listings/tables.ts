@@ -47,7 +47,11 @@ declare module '#platform' {
     /** Who has been counted today, by a signature that changes daily. */
     listing_visitors: { signature: string; day: string };
     favourites: { user_id: string; listing_id: string; created_at: string };
-    listing_reports: ListingReport & { listing_id: string; reporter_id: string; created_at: string };
+    listing_reports: ListingReport & {
+      listing_id: string;
+      reporter_id: string;
+      created_at: string;
+    };
   }
 }
 

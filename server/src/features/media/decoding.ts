@@ -62,7 +62,9 @@ export interface Pixels {
 /** The upright picture at no more than the largest stored size. Bare pixels carry no metadata. */
 export async function decodePhoto(bytes: Buffer): Promise<Pixels> {
   try {
-    const { data, info } = await (await open(bytes))
+    const { data, info } = await (
+      await open(bytes)
+    )
       .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .raw()

@@ -12,7 +12,8 @@ export interface DecodedHeic {
 
 const [image] = await decode.all({ buffer: workerData as Uint8Array });
 if (!image) throw new Error('The file holds no picture.');
-const { width, height } = image;
+// The published types leave out the size, which is known before decoding.
+const { width, height } = image as typeof image & DecodedHeic;
 const rgba = width * height <= PHOTO_MOST_PIXELS ? (await image.decode()).data : undefined;
 parentPort?.postMessage(
   { width, height, rgba } satisfies DecodedHeic,

@@ -18,9 +18,9 @@ export function routes(api: Api): void {
       .select(({ exists, selectFrom }) => [
         'kind',
         'content_type',
-        exists(
-          selectFrom('media_uses').where('file', '=', file).where('is_public', '=', true),
-        ).as('is_public'),
+        exists(selectFrom('media_uses').where('file', '=', file).where('is_public', '=', true)).as(
+          'is_public',
+        ),
       ])
       .where('file', '=', file)
       .executeTakeFirst();
