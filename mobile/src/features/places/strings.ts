@@ -17,7 +17,7 @@ export const useStrings = defineStrings('places', {
     bs: 'Ne možemo odrediti gdje ste. Upišite mjesto ili ga označite na karti.',
     en: 'We cannot tell where you are. Type the place, or mark it on the map.',
   },
-  correct: { bs: 'Ispravi', en: 'Correct' },
+  correct: { bs: 'Ispravi', en: 'Change' },
   correctTitle: { bs: 'Gdje je nekretnina?', en: 'Where is the property?' },
   correctHint: {
     bs: 'Oznaka na karti ostaje gdje jeste; mijenja se samo naziv mjesta u oglasu.',

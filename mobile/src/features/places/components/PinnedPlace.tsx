@@ -18,7 +18,7 @@ export function PinnedPlace({ place, onCorrect }: Props): ReactElement {
   const t = useStrings();
   const [isCorrecting, setCorrecting] = useState(false);
   return (
-    <View className="min-h-14 flex-row items-center gap-2 rounded-lg bg-action-tint py-1 pl-3">
+    <View className="min-h-14 flex-row items-center gap-2 rounded-lg bg-action-tint py-2 pl-3">
       <Icon name="location" colour="action-ink" />
       <View aria-live="polite" className="flex-1">
         <Text variant="strong">{place.name}</Text>

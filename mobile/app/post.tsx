@@ -1,1 +1,0 @@
-export { PostScreen as default } from '@/features/posting';

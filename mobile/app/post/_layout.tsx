@@ -1,0 +1,1 @@
+export { PostingLayout as default } from '@/features/posting';

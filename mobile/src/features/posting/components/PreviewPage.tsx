@@ -1,0 +1,140 @@
+import { LISTING_STEPS, stepOfField, type ListingStep } from '@kvadrat/core/listings';
+import { useMutation } from '@tanstack/react-query';
+import { router, useNavigation } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { failureMessage, RequestFailure, useOnline } from '@/api';
+import { refreshListings } from '../offer';
+import { usePlaceOf } from '@/features/places';
+import { useLanguage } from '@/i18n';
+import { Button, Notice, ScrollBody, showToast } from '@/ui';
+
+import type { Draft } from '../drafts/draft';
+import { textsOf } from '../drafts/fields';
+import { problemsOf } from '../drafts/problems';
+import { closeDraft } from '../drafts/sync';
+import { useUnconfirmedSlip } from '../pricing';
+import { publish, type Outcome } from '../publishing';
+import { useStrings } from '../strings';
+import { stepHref, useExit, useShowPublished, useStepNavigation } from '../useStepNavigation';
+import { ListingPreview } from './ListingPreview';
+import { SimilarSheet, StaleSheet } from './PublishSheets';
+import { SlipSheet } from './SlipSheet';
+import { StepFrame } from './StepFrame';
+
+/** The server's own word on a field, with the way to it. */
+function Refusal({
+  error,
+  onOpen,
+}: {
+  error: Error;
+  onOpen: (step: ListingStep) => void;
+}): ReactElement {
+  const t = useStrings();
+  const [path = '', message] =
+    Object.entries(error instanceof RequestFailure ? error.fields : {})[0] ?? [];
+  const step = stepOfField(path);
+  return (
+    <>
+      <Notice tone="brand" text={message ?? failureMessage(error)} />
+      {step && (
+        <Button look="quiet" label={t('goTo', { name: t(step) })} onPress={() => onOpen(step)} />
+      )}
+    </>
+  );
+}
+
+export function PreviewPage({ draft }: { draft: Draft }): ReactElement {
+  const t = useStrings();
+  const language = useLanguage();
+  const isOnline = useOnline();
+  const navigation = useNavigation();
+  const exit = useExit();
+  const showPublished = useShowPublished();
+  const { back } = useStepNavigation(draft, 'preview');
+  const { id, answers, published } = draft;
+  const place = usePlaceOf(answers.pin, answers.location_id);
+  const slip = useUnconfirmedSlip(answers);
+  const [isConfirming, setConfirming] = useState(false);
+
+  const finish = (outcome: Outcome): void => {
+    if (outcome.kind !== 'live') return;
+    if (published) {
+      showToast(t('saved'));
+      exit();
+    } else showPublished(id);
+    closeDraft(id);
+    void refreshListings();
+  };
+  const {
+    mutate,
+    reset,
+    data: outcome,
+    error,
+    isPending,
+  } = useMutation({
+    mutationFn: (allowsSimilar: boolean) =>
+      publish(draft, {
+        texts: textsOf(answers, place, language),
+        allowsSimilar,
+        isStillWanted: () => navigation.isFocused(),
+      }),
+    onSuccess: finish,
+  });
+
+  const open = (step: ListingStep, detour: 'change' | 'fix' = 'change'): void => {
+    reset();
+    router.push(stepHref(id, step, detour));
+  };
+  const submit = (): void => {
+    const unfinished = LISTING_STEPS.find(
+      (step) => Object.keys(problemsOf(answers, step, language)).length > 0,
+    );
+    if (unfinished) open(unfinished, 'fix');
+    else if (slip) setConfirming(true);
+    else mutate(false);
+  };
+
+  return (
+    <StepFrame
+      draft={draft}
+      step="preview"
+      onBack={back}
+      action={
+        <Button
+          label={t(published ? 'save' : 'publish')}
+          disabled={!isOnline}
+          isBusy={isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <ScrollBody>
+        <ListingPreview answers={answers} place={place} onOpen={(step) => open(step)} />
+      </ScrollBody>
+      {(!isOnline || error || outcome?.kind === 'photos_missing') && (
+        <View className="px-4 py-2">
+          {!isOnline && (
+            <Notice tone="caution" icon="cloud-offline-outline" text={t('needsConnection')} />
+          )}
+          {isOnline && error && <Refusal error={error} onOpen={(step) => open(step, 'fix')} />}
+          {isOnline && !error && <Notice tone="brand" text={t('photosMissing')} />}
+        </View>
+      )}
+      {isConfirming && slip && (
+        <SlipSheet
+          draft={draft}
+          slip={slip}
+          onClose={() => setConfirming(false)}
+          onKeep={() => mutate(false)}
+          onCorrect={() => open('price')}
+        />
+      )}
+      {outcome?.kind === 'similar' && (
+        <SimilarSheet listing={outcome.listing} onPublish={() => mutate(true)} onClose={reset} />
+      )}
+      {outcome?.kind === 'stale' && <StaleSheet draft={draft} onClose={reset} />}
+    </StepFrame>
+  );
+}
