@@ -28,6 +28,9 @@ export const draftFields = listingFields
   .partial();
 export type DraftFields = z.infer<typeof draftFields>;
 
+/** Leaves out the first and last years that the format allows, which the database cannot hold. */
+export const storableMoment = moment.refine((iso) => iso >= '1970' && iso < '9999');
+
 export const draft = draftFields.extend({
   id,
   status: z.literal('draft'),
@@ -47,7 +50,7 @@ export const saveDraft = defineRoute({
   summary: 'Save a draft under an id that the client made. Answers with the later-edited copy',
   access: 'member',
   params: idParams,
-  body: draftFields.extend({ edited_at: moment.refine((edited) => Date.parse(edited) >= 0) }),
+  body: draftFields.extend({ edited_at: storableMoment }),
   response: draft,
 });
 

@@ -17,7 +17,7 @@ const CLOSED = {
   en: 'This draft has already been published or discarded.',
 };
 
-const holderOf = (ownerId: string, id: string): string => `draft:${ownerId}:${id}`;
+const holderOf = (ownerId: string, id: string): string => `draft:${ownerId}:${id.toLowerCase()}`;
 
 function toDraft(ctx: Context, { id, fields, edited_at }: Tables['listing_drafts']): Draft {
   const photos = (fields?.photos ?? []).map((file) => signedUrl(ctx, file));

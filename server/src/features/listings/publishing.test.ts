@@ -191,6 +191,14 @@ describe('drafts', () => {
     expect((await save(2)).body).toMatchObject({ price_bam: 5, edited_at: at(5) });
   });
 
+  it.each(['0000-01-01T00:00:00Z', '9999-12-31T23:59:59.9999Z'])(
+    'refuse a clock that says %s',
+    async (edited_at) => {
+      const seller = await server.signIn();
+      expect((await seller.put(`/drafts/${randomUUID()}`, { edited_at })).status).toBe(400);
+    },
+  );
+
   it('are not brought back by a late save once published or discarded', async () => {
     const seller = await server.signIn();
     const [published, discarded] = [randomUUID(), randomUUID()];

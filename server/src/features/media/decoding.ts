@@ -62,10 +62,15 @@ export interface Pixels {
 /** The upright picture at no more than the largest stored size. Bare pixels carry no metadata. */
 export async function decodePhoto(bytes: Buffer): Promise<Pixels> {
   try {
-    const { data, info } = await (
+    // Converting a phone's colour profile costs more than all the rest, so it waits until after shrinking.
+    const shrunk = await (
       await open(bytes)
     )
       .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
+      .keepIccProfile()
+      .tiff({ compression: 'none', predictor: 'none' })
+      .toBuffer();
+    const { data, info } = await sharp(shrunk)
       .flatten({ background: 'white' })
       .raw()
       .toBuffer({ resolveWithObject: true });
