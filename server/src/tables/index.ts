@@ -1,15 +1,14 @@
-import Papa from 'papaparse';
-
-export interface TableRow {
-  /** As a spreadsheet numbers it. */
-  number: number;
-  cells: Record<string, string | undefined>;
-}
-
-/** The rows of a CSV file, by the names in its first line. */
-export function readTable(bytes: Uint8Array): TableRow[] {
-  const { data } = Papa.parse<TableRow['cells']>(new TextDecoder().decode(bytes), { header: true });
-  return data
-    .map((cells, index) => ({ number: index + 2, cells }))
-    .filter(({ cells }) => Object.values(cells).some(Boolean));
-}
+export { dayReader } from './dates';
+export { numberReader } from './numbers';
+export { headerKey, readTable, type TableLayout } from './read';
+export { MOST_ROWS } from './sheets';
+export {
+  isBlank,
+  TableError,
+  textOf,
+  type Cell,
+  type Column,
+  type Table,
+  type TableRow,
+} from './table';
+export { writeCsv } from './writing';

@@ -24,7 +24,11 @@ const saleRow = point
 export async function importSales(ctx: Context, bytes: Uint8Array): Promise<ImportReport> {
   const sales: NewSale[] = [];
   const excluded: ImportReport['excluded'] = [];
-  for (const { number, cells } of readTable(bytes)) {
+  const table = await readTable(bytes, { fields: {} });
+  for (const { number, cells: values } of table.rows) {
+    const cells = Object.fromEntries(
+      table.columns.map(({ header, index }) => [header, String(values[index] ?? '')]),
+    );
     const [lat, lng, area_m2, price_bam] = [
       cells.lat,
       cells.lng,
