@@ -1,4 +1,4 @@
-import type { PropertyType } from '@kvadrat/core/catalogue';
+import { area, type PropertyType } from '@kvadrat/core/catalogue';
 import { formatArea } from '@kvadrat/core/local';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -41,8 +41,9 @@ export function AreaField({ type, value = null, onChange, ...field }: Props): Re
           value={unit}
           onChange={(chosen) => {
             setLandUnit(chosen);
-            // Whoever types 2 and then picks dunums means two dunums.
-            if (figure !== null) onChange(scaled(figure, chosen));
+            // Whoever types 2 and then picks dunums means two dunums; 2.500 m² is only converted.
+            const meant = area.safeParse(scaled(figure, chosen));
+            if (meant.success) onChange(meant.data);
           }}
         />
       )}

@@ -23,21 +23,28 @@ import { SimilarSheet, StaleSheet } from './PublishSheets';
 import { SlipSheet } from './SlipSheet';
 import { StepFrame } from './StepFrame';
 
-/** The server's own word on a field, with the way to it. */
-function Refusal({
-  error,
+interface Refusal {
+  message: string;
+  step?: ListingStep;
+}
+
+function refusalOf(error: Error): Refusal {
+  const [field] = Object.entries(error instanceof RequestFailure ? error.fields : {});
+  return field
+    ? { message: field[1], step: stepOfField(field[0]) }
+    : { message: failureMessage(error) };
+}
+
+/** Why the listing did not go out, with the way to the step that can mend it. */
+function Obstacle({
+  message,
+  step,
   onOpen,
-}: {
-  error: Error;
-  onOpen: (step: ListingStep) => void;
-}): ReactElement {
+}: Refusal & { onOpen: (step: ListingStep) => void }): ReactElement {
   const t = useStrings();
-  const [path = '', message] =
-    Object.entries(error instanceof RequestFailure ? error.fields : {})[0] ?? [];
-  const step = stepOfField(path);
   return (
     <>
-      <Notice tone="brand" text={message ?? failureMessage(error)} />
+      <Notice tone="brand" text={message} />
       {step && (
         <Button look="quiet" label={t('goTo', { name: t(step) })} onPress={() => onOpen(step)} />
       )}
@@ -118,8 +125,12 @@ export function PreviewPage({ draft }: { draft: Draft }): ReactElement {
           {!isOnline && (
             <Notice tone="caution" icon="cloud-offline-outline" text={t('needsConnection')} />
           )}
-          {isOnline && error && <Refusal error={error} onOpen={(step) => open(step, 'fix')} />}
-          {isOnline && !error && <Notice tone="brand" text={t('photosMissing')} />}
+          {isOnline && error && (
+            <Obstacle {...refusalOf(error)} onOpen={(step) => open(step, 'fix')} />
+          )}
+          {isOnline && !error && (
+            <Obstacle message={t('photosMissing')} step="photos" onOpen={open} />
+          )}
         </View>
       )}
       {isConfirming && slip && (

@@ -1,6 +1,5 @@
 import { MOST_PHOTOS } from '@kvadrat/core/listings';
 import { PHOTO_MOST_BYTES } from '@kvadrat/core/media';
-import { randomUUID } from 'expo-crypto';
 
 import { keptFiles } from '@/device/kept-files';
 import { interruptedPick, pickPhotos, type PhotoSource, type PickedPhoto } from '@/device/photos';
@@ -8,6 +7,7 @@ import { accountStorage } from '@/storage';
 
 import type { DraftPhoto } from '../drafts/draft';
 import { answer, findDraft } from '../drafts/store';
+import { newFileName } from './arranging';
 
 const PICKING_FOR_KEY = 'picking-photos-for';
 
@@ -27,7 +27,7 @@ async function add(
   if (photosOf(draftId).some((photo) => photo.fingerprint === fingerprint)) return 'repeated';
   if (photosOf(draftId).length >= MOST_PHOTOS) return 'overLimit';
   // The original is kept first and shrunk later, so that a kill in between loses nothing.
-  const id = randomUUID();
+  const id = newFileName();
   await keptFiles.keep(id, uri);
   answer(draftId, ({ photos }) => ({
     photos: [...photos, { id, file: id, form: 'original', fingerprint, room: null }],

@@ -7,6 +7,9 @@ import { preparePhoto } from '@/device/photos';
 import type { DraftPhoto } from '../drafts/draft';
 import { answer, findDraft } from '../drafts/store';
 
+// iOS takes a file without an extension for a PNG of the app's own. Decoders go by the bytes.
+export const newFileName = (): string => `${randomUUID()}.jpg`;
+
 export function changePhoto(draftId: string, id: string, changes: Partial<DraftPhoto>): void {
   answer(draftId, ({ photos }) => ({
     photos: photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo)),
@@ -48,7 +51,7 @@ export async function rework(
   const { uri, isUnread } = await preparePhoto({ uri: await sourceOf(photo) }, options);
   if (isUnread && photo.url) throw new Error('An uploaded photo could not be read back');
   if (isUnread) return changePhoto(draftId, photo.id, { form: 'unread' });
-  const file = randomUUID();
+  const file = newFileName();
   await keptFiles.keep(file, uri);
   if (!isCurrent(draftId, photo)) return keptFiles.drop(file);
   changePhoto(draftId, photo.id, { file, form: 'prepared', url: undefined, blurhash: undefined });
