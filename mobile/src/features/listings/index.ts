@@ -1,2 +1,12 @@
+export { FavouritesList } from './components/FavouritesList';
 export { ListingCard, ListingCardSkeleton } from './components/ListingCard';
-export { priceText } from './wording';
+export { HERO_SHAPE } from './components/details/Carousel';
+export { ListingDetails } from './components/details/ListingDetails';
+export { ListingMap } from './components/details/ListingMap';
+export { ListingPrice } from './components/details/Overview';
+export type { DetailSection, SectionPlace } from './components/details/Sections';
+export { refreshListings } from './refreshListings';
+export { shareListing } from './shareListing';
+export type { ShownListing } from './shown';
+export { useFavourite } from './useFavourite';
+export { dayText, photoLabel, priceText, shownPrice, titleText } from './wording';

@@ -1,70 +1,117 @@
-import { DEAL_LABELS, formatFloor, formatRooms, TYPE_LABELS } from '@kvadrat/core/catalogue';
 import type { Listing } from '@kvadrat/core/listings';
-import { formatArea, formatKmPerM2 } from '@kvadrat/core/local';
+import { formatKm, formatKmPerM2 } from '@kvadrat/core/local';
 import { shortPlaceName } from '@kvadrat/core/places';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLanguage } from '@/i18n';
-import { Badge, Card, Icon, Photo, Skeleton, Text, Touchable } from '@/ui';
+import { Badge, Card, Icon, Skeleton, Text, Touchable } from '@/ui';
 
+import { keyFacts } from '../keyFacts';
 import { useStrings } from '../strings';
-import { priceText } from '../wording';
+import { useFavourite } from '../useFavourite';
+import { dayText, priceText, shownPrice } from '../wording';
+import { ListingBadges } from './ListingBadges';
+import { ListingPhoto } from './ListingPhoto';
 
-export function ListingCard({ listing }: { listing: Listing }): ReactElement {
+function Heart({ listingId }: { listingId: string }): ReactElement {
   const t = useStrings();
-  const language = useLanguage();
-  const { id, deal, type, photos, area_m2, rooms, floor } = listing;
-  const facts = [
-    TYPE_LABELS[type][language],
-    formatArea(area_m2, language),
-    rooms !== null && formatRooms(rooms, language),
-    floor !== null && formatFloor(floor, language),
-  ];
+  const { isFavourite, toggle } = useFavourite(listingId);
   return (
-    <Touchable role="link" onPress={() => router.push(`/listing/${id}`)}>
-      <Card className="overflow-hidden">
-        <View>
-          <Photo url={photos[0] ?? ''} alt="" className="aspect-[3/2] w-full" />
-          <View className="absolute left-3 top-3 flex-row gap-2">
-            <Badge tone="photo" label={DEAL_LABELS[deal][language]} />
-            {listing.is_sample && <Badge tone="caution" label={t('sample')} />}
-          </View>
-          <View aria-hidden className="absolute bottom-3 right-3">
-            <Badge tone="photo" icon="images-outline" label={String(photos.length)} />
-          </View>
-        </View>
-        <View className="gap-1.5 p-4">
-          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <Text variant="title">{priceText(listing, language)}</Text>
-            {deal === 'sale' && (
-              <Text variant="caption" colour="ink-faint">
-                {formatKmPerM2(listing.price_bam / area_m2, language)}
-              </Text>
-            )}
-          </View>
-          <View className="flex-row items-center gap-1">
-            <Icon name="location-outline" size={15} />
-            <Text numberOfLines={1} className="flex-1">
-              {shortPlaceName(listing.place)}
-            </Text>
-          </View>
-          <Text variant="small" colour="ink-soft">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </Card>
+    <Touchable
+      aria-label={t(isFavourite ? 'removeFavourite' : 'addFavourite')}
+      onPress={toggle}
+      className="absolute right-1.5 top-1.5 h-11 w-11 items-center justify-center"
+    >
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-full ${isFavourite ? 'bg-on-fill' : 'bg-veil'}`}
+      >
+        <Icon
+          name={isFavourite ? 'heart' : 'heart-outline'}
+          colour={isFavourite ? 'brand' : 'on-fill'}
+        />
+      </View>
     </Touchable>
   );
 }
 
+function Summary({ listing }: { listing: Listing }): ReactElement {
+  const t = useStrings();
+  const language = useLanguage();
+  const price = shownPrice(listing);
+  return (
+    <View className="gap-2 p-4">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="title">{priceText(price, language)}</Text>
+        {listing.deal === 'sale' && (
+          <Text variant="caption" colour="ink-faint">
+            {formatKmPerM2(price.price_bam / listing.area_m2, language)}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row items-center gap-1">
+        <Icon name="location-outline" size={15} />
+        <Text numberOfLines={1} className="flex-1">
+          {shortPlaceName(listing.place)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        {keyFacts(listing, language).map(({ icon, text }) => (
+          <View key={text} className="flex-row items-center gap-1">
+            <Icon name={icon} size={15} colour="ink-faint" />
+            <Text variant="small" colour="ink-soft">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {listing.status === 'sold' && listing.sold_at && (
+        <Text variant="caption" colour="ink-faint">
+          {t('soldOn', {
+            day: dayText(listing.sold_at, language),
+            price: formatKm(listing.price_bam, language),
+          })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export const ListingCard = memo(function ListingCard({
+  listing,
+}: {
+  listing: Listing;
+}): ReactElement {
+  return (
+    <Card className="grow overflow-hidden">
+      <Touchable role="link" onPress={() => router.push(`/listing/${listing.id}`)}>
+        <View>
+          <ListingPhoto listing={listing} className="aspect-[3/2] w-full" />
+          <View className="absolute left-3 right-14 top-3">
+            <ListingBadges listing={listing} dealTone="photo" />
+          </View>
+          <View aria-hidden className="absolute bottom-3 right-3">
+            <Badge tone="photo" icon="images-outline" label={String(listing.photos.length)} />
+          </View>
+        </View>
+        <Summary listing={listing} />
+      </Touchable>
+      {/* Beside the link and not inside it, so that a screen reader reaches both. */}
+      <Heart listingId={listing.id} />
+    </Card>
+  );
+});
+
 export function ListingCardSkeleton(): ReactElement {
   return (
-    <Card className="gap-3 p-3">
-      <Skeleton className="aspect-[3/2] w-full" />
-      <Skeleton className="h-6 w-1/2" />
-      <Skeleton className="h-4 w-3/4" />
+    <Card className="overflow-hidden">
+      <Skeleton className="aspect-[3/2] w-full !rounded-none" />
+      <View className="gap-3 p-4">
+        <Skeleton className="h-6 w-1/2" />
+        <Skeleton className="h-5 w-2/3" />
+        <Skeleton className="h-4 w-5/6" />
+      </View>
     </Card>
   );
 }

@@ -1,0 +1,22 @@
+import {
+  getListing,
+  getPriceHistory,
+  listFavourites,
+  listMyListings,
+} from '@kvadrat/core/listings';
+import { searchListings } from '@kvadrat/core/search';
+import { getListingValuation } from '@kvadrat/core/valuation';
+
+import { refresh } from '@/api';
+
+/** Call once a listing has been published, changed or removed. */
+export function refreshListings(): Promise<void> {
+  return refresh(
+    getListing,
+    getListingValuation,
+    getPriceHistory,
+    listFavourites,
+    listMyListings,
+    searchListings,
+  );
+}
