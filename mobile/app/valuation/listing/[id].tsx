@@ -1,0 +1,1 @@
+export { ListingValuationScreen as default } from '@/features/valuation';

@@ -1,0 +1,1 @@
+export { MyValuationsScreen as default } from '@/features/valuation';
