@@ -2,6 +2,7 @@ import type { Bounds, Point } from '@kvadrat/core/geo';
 import { fold } from '@kvadrat/core/local';
 import type { Place, PlaceLevel } from '@kvadrat/core/places';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import type { BBox, MultiPolygon, Polygon } from 'geojson';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
@@ -25,6 +26,22 @@ const NEIGHBOURHOOD_REACH_KM = 1.2;
 const repeatsItsCity = ({ row, lineage }: Node): boolean =>
   row.level === 'municipality' && lineage[1]?.row.name === row.name;
 
+function boxAround(shape: Polygon | MultiPolygon): BBox {
+  const corners = shape.type === 'Polygon' ? shape.coordinates.flat() : shape.coordinates.flat(2);
+  return corners.reduce<BBox>(
+    ([west, south, east, north], [lng = 0, lat = 0]) => [
+      Math.min(west, lng),
+      Math.min(south, lat),
+      Math.max(east, lng),
+      Math.max(north, lat),
+    ],
+    [180, 90, -180, -90],
+  );
+}
+
+const encloses = ({ row }: Node, { lat, lng }: Point): boolean =>
+  row.boundary !== null && booleanPointInPolygon([lng, lat], row.boundary);
+
 function toPlace(node: Node): Place {
   const { id, level, name, parent_id, lat, lng } = node.row;
   const within = [...new Set(node.lineage.map(({ row }) => row.name))].slice(1);
@@ -36,7 +53,9 @@ function toPlace(node: Node): Place {
     lat,
     lng,
     within,
-    has_children: choicesUnder(node).length > 0,
+    has_children: node.children.some(
+      (child) => !repeatsItsCity(child) || child.children.length > 0,
+    ),
   };
 }
 
@@ -47,6 +66,7 @@ function choicesUnder({ children }: Node): Node[] {
 /** All places, in memory. */
 export class PlaceTree {
   private readonly byId = new Map<string, Node>();
+  private readonly byName = new Map<string, Node[]>();
   /** By rank, then name. */
   private readonly nodes: Node[];
   private readonly bounded: Node[];
@@ -69,10 +89,15 @@ export class PlaceTree {
       node.lineage = [node, ...(parent?.lineage ?? [])];
       if (TREE_LEVELS.includes(node.row.level)) parent?.children.push(node);
       this.byId.set(node.row.id, node);
+      for (const name of new Set(node.names))
+        this.byName.set(name, [...(this.byName.get(name) ?? []), node]);
       this.positions.add(node.row.lng, node.row.lat);
     }
     this.positions.finish();
     this.bounded = this.nodes.filter(({ row }) => row.boundary).reverse();
+    // With a box around it, a boundary rejects most pins at once.
+    for (const { row } of this.bounded)
+      if (row.boundary) row.boundary.bbox = boxAround(row.boundary);
   }
 
   has(id: string): boolean {
@@ -103,8 +128,7 @@ export class PlaceTree {
 
   /** Every place of exactly this name or alias. */
   named(name: string): Place[] {
-    const wanted = ` ${fold(name)}`;
-    return this.nodes.filter(({ names }) => names.includes(wanted)).map(toPlace);
+    return this.byName.get(` ${fold(name)}`)?.map(toPlace) ?? [];
   }
 
   /** Each word must begin a word of the place's name, or of a place above it: "centar banja luka". */
@@ -139,19 +163,18 @@ export class PlaceTree {
 
   /** The neighbourhood or municipality of a pin: by boundary where one is loaded, else by nearest point. */
   at(spot: Point): Place {
-    const enclosing = this.bounded.find(
-      ({ row }) => row.boundary && booleanPointInPolygon([spot.lng, spot.lat], row.boundary),
-    );
+    const enclosing = this.bounded.find((node) => encloses(node, spot));
     if (enclosing?.row.level === 'neighbourhood') return toPlace(enclosing);
 
-    const closest =
-      enclosing ??
-      this.nearest(
-        spot,
-        Infinity,
-        ({ row }) => row.level === 'municipality' || row.level === 'neighbourhood',
-      );
-    const municipality = closest?.lineage.find(({ row }) => row.level === 'municipality');
+    const closest = this.nearest(
+      spot,
+      Infinity,
+      ({ row }) => row.level === 'municipality' || row.level === 'neighbourhood',
+    )?.lineage.find(({ row }) => row.level === 'municipality');
+    // A municipality newer than the boundaries lies inside the one that it left.
+    const isCarvedOut =
+      enclosing && closest && !closest.row.boundary && encloses(enclosing, closest.row);
+    const municipality = isCarvedOut ? closest : (enclosing ?? closest);
     if (!municipality) throw notFound();
     const neighbourhood = this.nearest(
       spot,
