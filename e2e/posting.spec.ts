@@ -197,7 +197,7 @@ test('an edit from a stale screen overwrites nothing, and can be carried over', 
   const { id, photos } = (await member.postListing({ title: 'Sunny flat', attrs: { alarm: true } }))
     .body;
   await page.goto(`/post?edit=${id}`);
-  await page.getByRole('button', { name: /Fill in/ }).click();
+  await form.button('Change the details').click();
   await form.field('Area').fill('58');
   await page.getByRole('button', { name: /^Security/ }).click();
   await page.getByRole('checkbox', { name: 'Alarm' }).click();

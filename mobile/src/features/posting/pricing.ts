@@ -2,7 +2,7 @@ import { splitFacts } from '@kvadrat/core/catalogue';
 import { likelyPriceSlip, type PriceSlip } from '@kvadrat/core/listings';
 import { valuationInput, type ValuationInput } from '@kvadrat/core/valuation';
 
-import { useEstimate } from './offer';
+import { useEstimate } from '@/features/valuation';
 
 import type { Answers } from './drafts/draft';
 import { factsOf } from './drafts/fields';

@@ -1,16 +1,15 @@
-import { splitFacts } from '@kvadrat/core/catalogue';
 import type { ListingStep } from '@kvadrat/core/listings';
 import type { Place } from '@kvadrat/core/places';
 import { listingHints } from '@kvadrat/core/posting';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListingDetails } from '../offer';
+import { ListingDetails } from '@/features/listings';
 import { useLanguage } from '@/i18n';
 import { Row, RowGroup, Text } from '@/ui';
 
 import type { Answers } from '../drafts/draft';
-import { factsOf, textsOf } from '../drafts/fields';
+import { factsOf, shownOf, textsOf } from '../drafts/fields';
 import { usePhotoAddresses } from '../photos/usePhotoAddresses';
 import { useStrings } from '../strings';
 import { AskingPrice } from './AskingPrice';
@@ -24,7 +23,7 @@ interface Props {
 export function ListingPreview({ answers, place, onOpen }: Props): ReactElement {
   const t = useStrings();
   const language = useLanguage();
-  const { type, deal, pin, area_m2, price_bam, exact_location, photos } = answers;
+  const { type, deal, photos } = answers;
   const facts = factsOf(answers);
   const addresses = usePhotoAddresses(photos);
   const photo_rooms = photos.map(({ room }) => room);
@@ -36,17 +35,10 @@ export function ListingPreview({ answers, place, onOpen }: Props): ReactElement 
     hasOwnText: Boolean(answers.description),
   });
   const listing = {
-    type,
-    deal,
+    ...shownOf(answers),
     place,
-    exact_location,
-    lat: pin?.lat ?? 0,
-    lng: pin?.lng ?? 0,
-    area_m2: area_m2 || 0,
-    price_bam: price_bam || 0,
     photos: addresses.flatMap((address) => address ?? []),
     photo_rooms: photo_rooms.filter((_, index) => addresses[index]),
-    ...splitFacts(facts),
     ...textsOf(answers, place, language),
   };
   return (

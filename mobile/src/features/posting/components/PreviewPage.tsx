@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { failureMessage, RequestFailure, useOnline } from '@/api';
-import { refreshListings } from '../offer';
+import { refreshListings } from '@/features/listings';
 import { usePlaceOf } from '@/features/places';
 import { useLanguage } from '@/i18n';
 import { Button, Notice, ScrollBody, showToast } from '@/ui';

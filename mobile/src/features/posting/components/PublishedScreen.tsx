@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRoute } from '@/api';
-import { ListingCard, ListingCardSkeleton } from '@/features/listings';
-import { shareListing } from '../offer';
+import { ListingCard, ListingCardSkeleton, shareListing } from '@/features/listings';
 import { ActionBar, Button, Header, Icon, Loaded, Screen, ScrollBody, Text } from '@/ui';
 
 import { useStrings } from '../strings';

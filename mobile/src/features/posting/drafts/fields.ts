@@ -1,8 +1,11 @@
 import { applicableFacts, joinFacts, splitFacts, type Facts } from '@kvadrat/core/catalogue';
+import { COUNTRY_CENTRE } from '@kvadrat/core/geo';
 import type { DraftFields, Listing, ListingFields } from '@kvadrat/core/listings';
 import type { Language } from '@kvadrat/core/local';
 import type { Place } from '@kvadrat/core/places';
 import { suggestDescription, suggestTitle } from '@kvadrat/core/posting';
+
+import type { ShownListing } from '@/features/listings';
 
 import { NO_ANSWERS, type Answers } from './draft';
 
@@ -51,6 +54,21 @@ export function fieldsOf(answers: Answers): Partial<ListingFields> {
     description: answers.description ?? undefined,
     price_bam: answers.price_bam ?? undefined,
     price_unusual: answers.price_unusual,
+  };
+}
+
+/** The answers as the detail view takes them, with blanks for what is not known yet. */
+export function shownOf(answers: Answers): ShownListing {
+  const { deal, type, pin, exact_location, area_m2, price_bam } = answers;
+  return {
+    deal,
+    type,
+    exact_location,
+    ...(pin ?? COUNTRY_CENTRE),
+    area_m2: area_m2 || 0,
+    price_bam: price_bam || 0,
+    photos: [],
+    ...splitFacts(factsOf(answers)),
   };
 }
 

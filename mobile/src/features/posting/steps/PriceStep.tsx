@@ -1,5 +1,7 @@
+import { formatNumber } from '@kvadrat/core/local';
 import type { ReactElement } from 'react';
 
+import { useLanguage } from '@/i18n';
 import { NumberField } from '@/ui';
 import { FieldSpot } from '@/ui/FieldSpot';
 
@@ -15,14 +17,18 @@ export function PriceStep({
   onSubmit,
 }: StepProps): ReactElement {
   const t = useStrings();
+  const language = useLanguage();
+  const { deal, price_bam: price, area_m2 } = answers;
+  const rentPerM2 = deal === 'rent' && price && area_m2 ? price / area_m2 : null;
   return (
     <>
       <StepCard question={t('askPrice')}>
         <FieldSpot name="price_bam">
           <NumberField
-            label={t(answers.deal)}
+            label={t(deal)}
             unit="KM"
-            value={answers.price_bam}
+            value={price}
+            hint={rentPerM2 ? `${formatNumber(rentPerM2, language)} KM/m²` : undefined}
             error={errors.price_bam}
             onChange={(price_bam) => onAnswer({ price_bam })}
             onBlur={() => onLeave('price_bam')}
