@@ -1,6 +1,5 @@
 export { FavouritesList } from './components/FavouritesList';
 export { ListingCard, ListingCardSkeleton } from './components/ListingCard';
-export { HERO_SHAPE } from './components/details/Carousel';
 export { ListingDetails } from './components/details/ListingDetails';
 export { ListingMap } from './components/details/ListingMap';
 export { ListingPrice } from './components/details/Overview';

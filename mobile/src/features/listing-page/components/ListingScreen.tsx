@@ -1,59 +1,96 @@
-import { ATTRIBUTES, formatFact, joinFacts, TYPE_LABELS } from '@kvadrat/core/catalogue';
-import { getListing, type Listing } from '@kvadrat/core/listings';
-import { formatArea } from '@kvadrat/core/local';
-import { fullPlaceName } from '@kvadrat/core/places';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { countView, type ListingDetail } from '@kvadrat/core/listings';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRoute } from '@/api';
-import { ListingCardSkeleton, priceText } from '@/features/listings';
+import { call, useOnline } from '@/api';
+import { ListingDetails, type SectionPlace } from '@/features/listings';
 import { ListingEstimate } from '@/features/valuation';
-import { useLanguage } from '@/i18n';
-import { Header, Loaded, Photo, Row, RowGroup, Screen, ScrollBody, Text } from '@/ui';
+import { goBack } from '@/lib';
+import { ActionBar, Screen } from '@/ui';
 
-function Details({ listing }: { listing: Listing }): ReactElement {
-  const language = useLanguage();
-  const facts = joinFacts(listing);
+import { useStrings } from '../strings';
+import { ManageSheet } from './owner/ManageSheet';
+import { OwnerActions, OwnerNotes } from './owner/OwnerParts';
+import { FloatingHeader, SOLID_HEADER_HEIGHT } from './page/FloatingHeader';
+import { PriceHistory } from './page/PriceHistory';
+import { Seller } from './page/Seller';
+import { VisitorActions } from './page/VisitorActions';
+import { RoutedListing } from './RoutedListing';
+
+const SOLID_AFTER = 180;
+
+function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
+  const t = useStrings();
+  const insets = useSafeAreaInsets();
+  // Offline, the banner already clears the status bar.
+  const top = useOnline() ? insets.top : 0;
+  const animated = !useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
+  const [isSolid, setSolid] = useState(false);
+  const [places, setPlaces] = useState<SectionPlace[]>([]);
+  const [currentKey, setCurrentKey] = useState<string>();
+  const [isManaging, setManaging] = useState(false);
+  const { id, own } = listing;
+  const owned = own && { ...listing, own };
+  const covered = top + SOLID_HEADER_HEIGHT;
+
+  useEffect(() => {
+    // A view that goes uncounted is nothing to tell the reader about.
+    call(countView, { params: { id } }).catch(() => undefined);
+  }, [id]);
+
   return (
-    <>
-      <Photo url={listing.photos[0] ?? ''} alt="" className="aspect-[3/2] w-full rounded-xl" />
-      <Text variant="display">{priceText(listing, language)}</Text>
-      <Text colour="ink-soft">{fullPlaceName(listing.place)}</Text>
-      {listing.deal === 'sale' && <ListingEstimate listing={listing} />}
-      <RowGroup>
-        <Row
-          label={TYPE_LABELS[listing.type][language]}
-          value={formatArea(listing.area_m2, language)}
+    <Screen underStatusBar>
+      <FloatingHeader
+        listing={listing}
+        top={top}
+        isSolid={isSolid}
+        sections={places}
+        currentKey={currentKey}
+        onJump={({ y }) => scroller.current?.scrollTo({ y: y - covered, animated })}
+      />
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="pb-6"
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          // The last sections cannot reach the top, so at the end the middle of the page counts.
+          const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
+          const readAt = contentOffset.y + (isAtEnd ? layoutMeasurement.height / 2 : covered + 1);
+          setSolid(contentOffset.y > SOLID_AFTER);
+          setCurrentKey(places.findLast(({ y }) => y <= readAt)?.key);
+        }}
+      >
+        <ListingDetails
+          listing={listing}
+          notice={owned && <OwnerNotes listing={owned} />}
+          price={listing.deal === 'sale' ? <ListingEstimate listing={listing} /> : undefined}
+          sections={[
+            { key: 'history', title: t('history'), content: <PriceHistory listing={listing} /> },
+            { key: 'seller', title: t('seller'), content: <Seller listing={listing} /> },
+          ]}
+          onSectionsPlaced={setPlaces}
         />
-        {ATTRIBUTES.map((attribute) => {
-          const value = facts[attribute.key];
-          return (
-            value !== undefined && (
-              <Row
-                key={attribute.key}
-                label={attribute.label[language]}
-                value={formatFact(attribute, value, language)}
-              />
-            )
-          );
-        })}
-      </RowGroup>
-      <Text>{listing.description}</Text>
-    </>
+      </ScrollView>
+      <ActionBar>
+        {owned ? (
+          <OwnerActions listing={owned} onManage={() => setManaging(true)} />
+        ) : (
+          <VisitorActions listing={listing} />
+        )}
+      </ActionBar>
+      {owned && isManaging && (
+        <ManageSheet listing={owned} onClose={() => setManaging(false)} onDeleted={goBack} />
+      )}
+    </Screen>
   );
 }
 
 export function ListingScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const listing = useRoute(getListing, { params: { id } });
   return (
-    <Screen>
-      <Header title={listing.data?.place.name ?? ''} />
-      <ScrollBody>
-        <Loaded query={listing} skeleton={<ListingCardSkeleton />}>
-          {(found) => <Details listing={found} />}
-        </Loaded>
-      </ScrollBody>
-    </Screen>
+    <RoutedListing>{(listing) => <ListingPage key={listing.id} listing={listing} />}</RoutedListing>
   );
 }

@@ -11,7 +11,7 @@ import { useStrings } from '../../strings';
 import { photoLabel } from '../../wording';
 import { ListingPhoto } from '../ListingPhoto';
 
-export const HERO_SHAPE = 'aspect-[6/5] w-full sm:aspect-[3/2]';
+const HERO_SHAPE = 'aspect-[6/5] w-full sm:aspect-[3/2]';
 
 interface Props {
   listing: ShownListing;
