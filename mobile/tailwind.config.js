@@ -13,6 +13,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with this.
+      gray: { 400: 'var(--ink-faint)' },
       ...mapValues(PALETTES.light, (_, role) => `var(--${role})`),
     },
     borderRadius: mapValues(RADII, (radius) => `${radius}px`),

@@ -4,8 +4,9 @@ import { saying } from './issues';
 
 export const id = z.uuid();
 export const idParams = z.object({ id });
-export const day = z.iso.date();
-export const moment = z.iso.datetime();
+export const day = z.iso.date().refine((iso) => iso >= '1000');
+// PostgreSQL has no year 0.
+export const moment = z.iso.datetime().refine((iso) => iso >= '1970' && iso < '9999');
 export const done = z.object({ ok: z.literal(true) });
 
 // NUL and half a surrogate pair cannot be stored as text.

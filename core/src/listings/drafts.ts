@@ -28,9 +28,6 @@ export const draftFields = listingFields
   .partial();
 export type DraftFields = z.infer<typeof draftFields>;
 
-/** Leaves out the first and last years that the format allows, which the database cannot hold. */
-export const storableMoment = moment.refine((iso) => iso >= '1970' && iso < '9999');
-
 export const draft = draftFields.extend({
   id,
   status: z.literal('draft'),
@@ -50,7 +47,7 @@ export const saveDraft = defineRoute({
   summary: 'Save a draft under an id that the client made. Answers with the later-edited copy',
   access: 'member',
   params: idParams,
-  body: draftFields.extend({ edited_at: storableMoment }),
+  body: draftFields.extend({ edited_at: moment }),
   response: draft,
 });
 

@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 
+import { usePalette } from '@/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -46,6 +48,7 @@ export function Field({
   className = '',
   ...input
 }: FieldProps): ReactElement {
+  const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const restingEdge = isFocused ? 'border-action' : 'border-line';
   return (
@@ -62,8 +65,9 @@ export function Field({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          placeholderTextColor={palette['ink-faint']}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink placeholder:text-ink-faint ${input.multiline ? 'min-h-40' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-ink ${input.multiline ? 'min-h-40' : 'min-h-12'}`}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

@@ -27,3 +27,4 @@ export {
 export { seededRandom, type Random } from './random';
 export { hashOf, matchesSignature, sign } from './signing';
 export { startWorker } from './worker';
+export { PDF_COLOURS, PDF_MARGIN, renderPdf } from './pdf';

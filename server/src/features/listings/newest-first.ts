@@ -1,5 +1,4 @@
-import { id } from '@kvadrat/core/api';
-import { storableMoment } from '@kvadrat/core/listings';
+import { id, moment } from '@kvadrat/core/api';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
@@ -7,7 +6,7 @@ import { decodeCursor } from '#platform';
 
 export const PAGE_SIZE = 20;
 
-const sortKey = z.tuple([storableMoment, id]);
+const sortKey = z.tuple([moment, id]);
 
 /** A condition: the row comes after `cursor` in a list that descends by a moment and then an id. */
 export function pastCursor(

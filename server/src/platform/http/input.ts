@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { fieldProblems, inLanguage, type Route } from '@kvadrat/core/api';
 import type { Language } from '@kvadrat/core/local';
 import type { FastifyRequest } from 'fastify';
@@ -12,6 +14,13 @@ const NO_FILE = {
   en: 'Send the file as the multipart field "file".',
 };
 
+/** Pauses after each chunk, so that many fast uploads at once do not hold up other requests. */
+async function readInTurns(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+  const read: Buffer[] = [];
+  for await (const chunk of chunks) read.push(await setImmediate(chunk));
+  return Buffer.concat(read);
+}
+
 async function readUpload(request: FastifyRequest, limit: number): Promise<Upload> {
   const allowanceForHeaders = 64 * 1024;
   if (Number(request.headers['content-length']) > limit + allowanceForHeaders)
@@ -19,7 +28,7 @@ async function readUpload(request: FastifyRequest, limit: number): Promise<Uploa
   try {
     const part = await request.file({ limits: { fileSize: limit }, throwFileSizeLimit: false });
     if (!part) throw invalidField('file', NO_FILE);
-    const bytes = await part.toBuffer();
+    const bytes = await readInTurns(part.file);
     if (part.file.truncated) throw tooLarge(limit);
     return { bytes, name: part.filename.replaceAll('\0', '').slice(0, 200) };
   } catch (error) {

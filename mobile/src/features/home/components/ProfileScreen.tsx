@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useUser } from '@/auth';
 import { AccountSettings } from '@/features/accounts';
-import { Card, Header, MembersOnly, Row, Screen, ScrollBody } from '@/ui';
+import { Card, Header, MembersOnly, Row, RowGroup, Screen, ScrollBody } from '@/ui';
 
 import { useStrings } from '../strings';
 
@@ -22,6 +23,27 @@ export function ProfileScreen(): ReactElement {
             />
           </MembersOnly>
         </Card>
+        {user && (
+          <RowGroup>
+            <Row
+              icon="albums-outline"
+              label={t('myListings')}
+              onPress={() => router.push('/my-listings')}
+            />
+            <Row
+              icon="analytics-outline"
+              label={t('myValuations')}
+              onPress={() => router.push('/valuation/mine')}
+            />
+            {user.is_operator && (
+              <Row
+                icon="briefcase-outline"
+                label={t('backOffice')}
+                onPress={() => router.push('/back-office')}
+              />
+            )}
+          </RowGroup>
+        )}
         <AccountSettings />
       </ScrollBody>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState, Header, MembersOnly, Screen } from '@/ui';
+import { FavouritesList } from '@/features/listings';
+import { Header, MembersOnly, Screen } from '@/ui';
 
 import { useStrings } from '../strings';
 
@@ -10,7 +11,7 @@ export function SavedScreen(): ReactElement {
     <Screen>
       <Header title={t('saved')} onBack={null} />
       <MembersOnly icon="heart-outline" title={t('savedForMembers')}>
-        <EmptyState icon="heart-outline" title={t('noFavourites')} />
+        <FavouritesList />
       </MembersOnly>
     </Screen>
   );
