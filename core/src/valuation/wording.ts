@@ -88,7 +88,7 @@ export function formatSaleCount(count: number, language: Language): string {
     bs: bosnianPlural(count, 'prodaja', 'prodaje', 'prodaja'),
     en: count === 1 ? 'sale' : 'sales',
   };
-  return `${formatNumber(count, language)} ${noun[language]}`;
+  return `${formatNumber(count, language)}${NO_BREAK}${noun[language]}`;
 }
 
 /** "Stan · 55 m² · 2 sobe · 3. sprat". */

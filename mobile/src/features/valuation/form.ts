@@ -26,7 +26,7 @@ export const valuationForm = z.object({
   pin: z
     .custom<Point>((pin) => point.safeParse(pin).success, {
       ...saying({
-        bs: 'Odaberite mjesto ili dodirnite mapu.',
+        bs: 'Odaberite mjesto ili dodirnite kartu.',
         en: 'Choose a place, or tap the map.',
       }),
       abort: true,

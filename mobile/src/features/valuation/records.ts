@@ -10,13 +10,10 @@ import {
   type ValuationInput,
   type ValuationRecord,
 } from '@kvadrat/core/valuation';
-import { Share } from 'react-native';
 
 import { absoluteUrl, call, queryClient, queryOf, refresh } from '@/api';
 import { saveFromServer } from '@/device/files';
-
-const shareLink = ({ title, text, url }: Record<string, string>): Promise<'offered' | 'copied'> =>
-  Share.share({ title, message: `${text} ${url}` }).then(() => 'offered');
+import { shareLink } from '@/device/share';
 
 /** Its screen then opens at once, and offline too. */
 function remember(record: ValuationRecord): ValuationRecord {

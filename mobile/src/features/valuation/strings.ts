@@ -50,7 +50,7 @@ export const useStrings = defineStrings('valuation', {
     bs: 'Prikazujemo {{shown}} najuticajnijih od ukupno {{all}}.',
     en: 'The {{shown}} that weighed most, of {{all}}.',
   },
-  salesMap: { bs: 'Mapa prodaja', en: 'Map of the sales' },
+  salesMap: { bs: 'Karta prodaja', en: 'Map of the sales' },
   thisProperty: { bs: 'Ova nekretnina', en: 'This property' },
   saleNumber: { bs: 'Prodaja {{number}}', en: 'Sale {{number}}' },
   valuedOn: { bs: 'Procjena od {{date}}', en: 'Valued on {{date}}' },

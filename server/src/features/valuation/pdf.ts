@@ -12,6 +12,7 @@ import {
   describeMeasured,
   describeMunicipality,
   describeProperty,
+  effectSource,
   explainConfidence,
   explainShortage,
   explanationSteps,
@@ -20,6 +21,7 @@ import {
   SOURCE_LABELS,
   totalRange,
   VALUATION_TEXTS,
+  type Adjustment,
   type Comparable,
   type EstimatedValuation,
   type NearbySale,
@@ -39,8 +41,8 @@ const APPROXIMATE = {
 };
 
 const ROW_HEIGHT = 14;
-/** What is left of the page for the explanation, however many lines it has. */
-const EXPLANATION_HEIGHT = 215;
+/** As many adjustments as the page has room for. */
+const MOST_STEPS = 17;
 
 const widthOf = (pdf: PdfDocument): number => pdf.page.width - 2 * PDF_MARGIN;
 
@@ -62,30 +64,22 @@ const note = (pdf: PdfDocument, text: string): void =>
   write(pdf, text, { size: 7.5, colour: PDF_COLOURS.soft });
 
 /** The first cell is set to the left and the others to the right; `shares` divide the width. */
-function row(
-  pdf: PdfDocument,
-  cells: string[],
-  shares: number[],
-  { font = 'regular', height = ROW_HEIGHT } = {},
-): void {
+function row(pdf: PdfDocument, cells: string[], shares: number[], font = 'regular'): void {
   const top = pdf.y;
   let left = PDF_MARGIN;
-  pdf
-    .font(font)
-    .fontSize(height * 0.6)
-    .fillColor(PDF_COLOURS.ink);
+  pdf.font(font).fontSize(8.5).fillColor(PDF_COLOURS.ink);
   cells.forEach((cell, index) => {
     const width = widthOf(pdf) * (shares[index] ?? 0);
-    pdf.text(cell, left, top + height * 0.15, {
+    pdf.text(cell, left, top + 2, {
       width,
-      height,
+      height: ROW_HEIGHT,
       ellipsis: true,
       align: index ? 'right' : 'left',
     });
     left += width;
   });
-  pdf.rect(PDF_MARGIN, top + height, widthOf(pdf), 0.4).fill(PDF_COLOURS.line);
-  pdf.y = top + height;
+  pdf.rect(PDF_MARGIN, top + ROW_HEIGHT, widthOf(pdf), 0.4).fill(PDF_COLOURS.line);
+  pdf.y = top + ROW_HEIGHT;
 }
 
 function drawSales(pdf: PdfDocument, sales: (NearbySale | Comparable)[], language: Language): void {
@@ -94,7 +88,7 @@ function drawSales(pdf: PdfDocument, sales: (NearbySale | Comparable)[], languag
     sales.some((sale) => 'adjusted_per_m2' in sale) ? 6 : 5,
   );
   const shares = headings.map(() => 1 / headings.length);
-  row(pdf, headings, shares, { font: 'bold' });
+  row(pdf, headings, shares, 'bold');
   for (const sale of sales) {
     const cells = [
       `${sale.is_approximate ? '≈ ' : ''}${formatDistance(sale.distance_m, language)}`,
@@ -118,28 +112,44 @@ function drawRangeBar(pdf: PdfDocument, valuation: EstimatedValuation): void {
   pdf.y = top + 9;
 }
 
+/** Past what fits, the smallest adjustments are multiplied into one line for each source. */
+function fittingPage(adjustments: Adjustment[]): Adjustment[] {
+  if (adjustments.length <= MOST_STEPS) return adjustments;
+  const largest = adjustments
+    .filter(({ factor }) => factor !== 'other')
+    .sort((a, b) => Math.abs(b.pct) - Math.abs(a.pct))
+    .slice(0, MOST_STEPS - effectSource.options.length);
+  const rest = effectSource.options.flatMap((source) => {
+    const folded = adjustments.filter((each) => each.source === source && !largest.includes(each));
+    const ratio = folded.reduce((product, { pct }) => product * (1 + pct / 100), 1);
+    return folded.length ? [{ factor: 'other', source, pct: 100 * (ratio - 1) }] : [];
+  });
+  return [...largest, ...rest];
+}
+
 function drawExplanation(
   pdf: PdfDocument,
   valuation: EstimatedValuation,
   language: Language,
 ): void {
-  const steps = explanationSteps(valuation, language);
-  const height = Math.min(ROW_HEIGHT, EXPLANATION_HEIGHT / (steps.length + 2));
+  const steps = explanationSteps(
+    { ...valuation, adjustments: fittingPage(valuation.adjustments) },
+    language,
+  );
   const shares = [0.58, 0.22, 0.2];
   heading(pdf, VALUATION_TEXTS.explanation[language]);
   row(
     pdf,
     [VALUATION_TEXTS.median[language], '', formatPerM2(valuation.median_per_m2, language)],
     shares,
-    { height },
   );
   for (const { label, source, change } of steps)
-    row(pdf, [label, SOURCE_LABELS[source][language], change], shares, { height });
+    row(pdf, [label, SOURCE_LABELS[source][language], change], shares);
   row(
     pdf,
     [VALUATION_TEXTS.estimatePerM2[language], '', formatPerM2(valuation.per_m2, language)],
     shares,
-    { height, font: 'bold' },
+    'bold',
   );
 }
 

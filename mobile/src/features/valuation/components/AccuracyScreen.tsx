@@ -1,5 +1,5 @@
 import { TYPE_LABELS } from '@kvadrat/core/catalogue';
-import { formatDay, formatNumber } from '@kvadrat/core/local';
+import { formatDay, formatDecimals, formatNumber } from '@kvadrat/core/local';
 import {
   CONFIDENCE_LABELS,
   formatPercent,
@@ -68,7 +68,7 @@ function Report({ report }: { report: BacktestReport }): ReactElement {
   const percent = (value: number | null, decimals = 0): string =>
     value === null ? UNKNOWN : formatPercent(value, language, decimals);
   const figure = (value: number | null, decimals: number): string =>
-    value === null ? UNKNOWN : formatNumber(value, language, decimals);
+    value === null ? UNKNOWN : formatDecimals(value, language, decimals);
   return (
     <>
       <Card accessible className="p-4">

@@ -1,9 +1,10 @@
-import type { Point } from '@kvadrat/core/geo';
+import { metresBetween, type Point } from '@kvadrat/core/geo';
 import { formatArea, formatDay, formatDistance, formatKm } from '@kvadrat/core/local';
 import { formatPerM2, type Comparable, type NearbySale } from '@kvadrat/core/valuation';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { MapView } from '@/device/map';
 import { PropertyMap } from '@/features/places';
 import { useLanguage } from '@/i18n';
 import { RowGroup, Text, Touchable } from '@/ui';
@@ -12,7 +13,17 @@ import { useStrings } from '../strings';
 
 type ShownSale = NearbySale | Comparable;
 
-const LEAST_SPAN_M = 400;
+const LEAST_SPAN_M = 300;
+
+function viewAround(points: Point[]): MapView {
+  const middle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
+  const centre = {
+    lat: middle(points.map(({ lat }) => lat)),
+    lng: middle(points.map(({ lng }) => lng)),
+  };
+  const reach = Math.max(...points.map((point) => metresBetween(centre, point)));
+  return { centre, spanMetres: Math.max(LEAST_SPAN_M, 2.5 * reach) };
+}
 
 function SaleRow({
   sale,
@@ -76,7 +87,6 @@ export function NearbySales({
 }): ReactElement {
   const t = useStrings();
   const [selectedId, select] = useState<string>();
-  const farthest = Math.max(...sales.map((sale) => sale.distance_m));
   const markers = sales.map((sale, index) => ({
     id: sale.id,
     lat: sale.lat,
@@ -92,7 +102,7 @@ export function NearbySales({
         isStill
         className="h-64 rounded-xl"
         label={t('salesMap')}
-        view={{ centre: { lat, lng }, spanMetres: Math.max(LEAST_SPAN_M, 2.4 * farthest) }}
+        view={viewAround([{ lat, lng }, ...sales])}
         markers={[...markers, { id: 'property', label: t('thisProperty'), lat, lng }]}
       />
       <RowGroup>
