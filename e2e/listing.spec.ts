@@ -75,3 +75,18 @@ test('a buyer keeps, reports and looks through a listing', async ({ page, server
   await press(page, 'Send report');
   await expect(page.getByText(/We will review/)).toBeVisible();
 });
+
+test('a flat for rent is shared, confirmed and archived', async ({ page, member, server }) => {
+  const { id } = (await member.postListing({ deal: 'rent', price_bam: 700 })).body;
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto(`/listing/${id}`);
+  await expect(page.getByText('≈ 358 €')).toBeVisible();
+  await press(page, 'Share');
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
+  await manage(page, 'Still available');
+  await expect(page.getByText('Availability confirmed')).toBeVisible();
+  await manage(page, 'Archive');
+  await expect(page.getByText(/only you see it/)).toBeVisible();
+  expect((await server.guest.get(`/listings/${id}`)).status).toBe(404);
+});
