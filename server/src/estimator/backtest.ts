@@ -9,18 +9,31 @@ import { packSales } from './sales-table';
 
 const TRAINED_SHARE = 0.85;
 
-function run(sales: readonly Sale[], usable: (earlier: Sale[]) => Sale[], mostTested: number): BacktestReport {
-  const split_date = sales.map(({ sale_date }) => sale_date).sort()[Math.floor(TRAINED_SHARE * sales.length)];
+function run(
+  sales: readonly Sale[],
+  usable: (earlier: Sale[]) => Sale[],
+  limits: { learned?: number; tested?: number } = {},
+): BacktestReport {
+  const split_date = sales.map(({ sale_date }) => sale_date).sort()[
+    Math.floor(TRAINED_SHARE * sales.length)
+  ];
   if (!split_date) return summarise([], { split_date: null, trained: 0, tested: 0 });
 
   const earlier = usable(sales.filter(({ sale_date }) => sale_date < split_date));
-  const later = shuffled(sales.filter(({ sale_date }) => sale_date >= split_date), mostTested);
-  const { register } = fitEffects(earlier, split_date, []);
+  const later = shuffled(
+    sales.filter(({ sale_date }) => sale_date >= split_date),
+    limits.tested,
+  );
+  const { register } = fitEffects(earlier, split_date, [], limits.learned);
   const tables = byType(earlier, (ofType, type) => packSales(type, ofType));
   const trials = later.flatMap((sale): Trial[] => {
     const { type, lat, lng, area_m2, facts, is_approximate } = sale;
     const subject = { type, lat, lng, area_m2, facts, is_approximate };
-    const result = estimate({ table: tables[type], register: register[type], listings: null }, subject, sale.sale_date);
+    const result = estimate(
+      { table: tables[type], register: register[type], listings: null },
+      subject,
+      sale.sale_date,
+    );
     return result.status === 'ok' ? [{ sale, estimate: result }] : [];
   });
   return summarise(trials, { split_date, trained: earlier.length, tested: later.length });
@@ -35,8 +48,9 @@ export function backtest(sales: readonly Sale[]): BacktestReport {
     const outliers = findOutliers(earlier);
     return earlier.filter(({ id }) => !outliers.has(id));
   };
-  return run(sales, withoutOutliers, Infinity);
+  return run(sales, withoutOutliers);
 }
 
-/** The same for sales that are known to be usable, on a sample small enough for every refit. */
-export const backtestUsable = (sales: readonly Sale[]): BacktestReport => run(sales, (earlier) => earlier, 1000);
+/** The same for sales that are known to be usable, on samples small enough for every refit. */
+export const backtestUsable = (sales: readonly Sale[]): BacktestReport =>
+  run(sales, (earlier) => earlier, { learned: 8000, tested: 800 });

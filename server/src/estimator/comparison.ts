@@ -1,107 +1,131 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { Day } from '@kvadrat/core/local';
 
-import { EAST, filled, NORTH, rowOf, TIME, typicalRow, type Row } from './features';
-import { covariance, doubtOf, noiseOf, weigher, type Traits } from './likeness';
-import { best, dot, median, sum } from './maths/statistics';
+import { EAST, filled, NORTH, rowOf, typicalRow, type Row } from './features';
+import { covariance, type Traits } from './likeness';
+import { best, dot, sum } from './maths/statistics';
 import { effectsOf, traitsReader, type RegisterModel } from './register-model';
 import { logPricePerM2, project, yearOf, yearOfNumber, type Sale, type Subject } from './sale';
 import { saleAt, type SalesTable } from './sales-table';
+import { middleOf, weigh, type Weights } from './weighing';
 
-const SHORTLIST = 120;
+const SHORTLIST = 100;
 /** Beyond this many, further sales would get next to no weight. */
-const WEIGHED = 48;
-const REWEIGHINGS = 3;
+const WEIGHED = 40;
+/** This many of the nearest stand for the subject's surroundings. */
+const SURROUNDING = 24;
 
-/** A sale, with what each feature adds to its log price. */
 export interface Examined {
-  sale: Sale;
+  /** What each feature adds to the sale's log price per m². */
   effects: number[];
+  /** What is left of that price. */
+  residual: number;
 }
 
 /** The subject against the sales of its pool that are most like it. */
-export interface Comparison {
+export interface Comparison extends Weights {
   /** What each feature adds to the subject's log price. */
   effects: number[];
-  /** The features that are not known of the subject, and so are taken from the comparables. */
+  /** The features that are not known of the subject, and so are taken from its surroundings. */
   unknown: boolean[];
+  /** The residual that is usual in its surroundings. */
+  localLevel: number;
   sales: Sale[];
-  weights: number[];
   /** Each sale's log price per m², had it been the subject and sold today. */
   adjusted: number[];
-  /** The expected error of their weighted mean, in log price. */
-  deviation: number;
   examine: (sale: Sale) => Examined;
 }
 
 /** Judges by place, date and size alone, which needs no sale unpacked. */
-function shortlist(model: RegisterModel, table: SalesTable, members: number[], subject: Subject, year: number): number[] {
-  const traitsAt = (lat: number, lng: number, area: number, year: number, isApproximate: boolean): Traits => {
-    const [east, north] = project({ lat, lng }, model.latitude);
-    return { east, north, year, size: Math.log1p(area), built: 0, quality: 0, isApproximate };
-  };
-  const own = traitsAt(subject.lat, subject.lng, subject.area_m2, year, subject.is_approximate ?? false);
+function shortlist(
+  model: RegisterModel,
+  table: SalesTable,
+  members: number[],
+  subject: Traits,
+): number[] {
+  const [kmEast, kmNorth] = project({ lat: 1, lng: 1 }, model.latitude);
   return best(members, SHORTLIST, (i) =>
-    covariance(model.likeness, own, traitsAt(table.lat[i]!, table.lng[i]!, table.area[i]!, yearOfNumber(table.day[i]!), table.isApproximate[i] === 1)),
+    covariance(model.likeness, subject, {
+      east: table.lng[i]! * kmEast,
+      north: table.lat[i]! * kmNorth,
+      year: yearOfNumber(table.day[i]!),
+      size: Math.log1p(table.area[i]!),
+      built: 0,
+      quality: 0,
+      isApproximate: table.isApproximate[i] === 1,
+    }),
   );
 }
 
-/** Weighs the sales, again and again, trusting less each price that its fellows contradict. */
-function weigh(model: RegisterModel, subject: Traits, sales: Traits[], residuals: number[]): { weights: number[]; deviation: number } {
-  const { likeness, scale } = model;
-  const prices = residuals.map((residual) => residual / scale);
-  const weighWith = weigher(likeness, subject, sales);
-  const noises = sales.map((sale) => noiseOf(likeness, sale));
-  const middle = median(prices);
-  let doubts = prices.map((price) => doubtOf((price - middle) / 2));
-  let weighing = weighWith(doubts);
-  let errors: number[] = [];
-  for (let round = 0; round < REWEIGHINGS; round += 1) {
-    errors = weighing.surprises(prices).map((surprise, i) => surprise * doubts[i]! * Math.sqrt(noises[i]!));
-    doubts = errors.map((error) => doubtOf(error * 1.3));
-    weighing = weighWith(doubts);
-  }
-  const positive = weighing.weights.map((weight) => Math.max(0, weight));
-  const total = sum(positive);
-  const weights = positive.map((weight) => weight / total);
+const withoutFacts = (traits: Traits): Traits => ({ ...traits, built: 0, quality: 0 });
 
-  // Where sales agree more than is usual, so will the next one; a few sales say little of that.
-  const evidence = 1 / dot(weights, weights);
-  const scatter = dot(weights, errors.map((error) => Math.min(3, Math.abs(error)))) / 0.55;
-  const local = (evidence * scatter + 8) / (evidence + 8);
-  return { weights, deviation: scale * Math.sqrt(weighing.variance) * local };
-}
-
-export function compare(model: RegisterModel, table: SalesTable, members: number[], subject: Subject, today: Day): Comparison {
+export function compare(
+  model: RegisterModel,
+  table: SalesTable,
+  members: number[],
+  subject: Subject,
+  today: Day,
+): Comparison {
+  const traitsOf = traitsReader(model);
   const rowOfSale = (sale: Sale): Row => rowOf(model, sale, yearOf(sale.sale_date));
   const stated = rowOf(model, subject, yearOf(today));
-  const listed = shortlist(model, table, members, subject, stated[TIME]!).map((index) => saleAt(table, index));
+  const bare = withoutFacts(traitsOf(stated, subject.is_approximate));
+  const listed = shortlist(model, table, members, bare).map((index) => saleAt(table, index));
   const listedRows = listed.map(rowOfSale);
   const typical = typicalRow(listedRows.slice(0, WEIGHED), model.typical);
-  const traitsOf = traitsReader(model);
-
   const row = filled(stated, typical);
-  const own = traitsOf(row, subject.is_approximate);
-  const chosen = best(
-    listed.map((sale, i) => ({ sale, traits: traitsOf(filled(listedRows[i]!, typical), sale.is_approximate) })),
-    WEIGHED,
-    ({ traits }) => covariance(model.likeness, own, traits),
-  );
 
-  const examine = (sale: Sale): Examined => {
-    const saleRow = filled(rowOfSale(sale), typical);
+  const examine = (sale: Sale, saleRow = rowOfSale(sale)): Examined => {
+    const known = filled(saleRow, typical);
     // A place that is known only roughly gets no adjustment for its exact location.
-    if (sale.is_approximate || subject.is_approximate) [saleRow[EAST], saleRow[NORTH]] = [row[EAST]!, row[NORTH]!];
-    return { sale, effects: effectsOf(model, saleRow) };
+    if (sale.is_approximate || subject.is_approximate)
+      [known[EAST], known[NORTH]] = [row[EAST]!, row[NORTH]!];
+    const effects = effectsOf(model, known);
+    return { effects, residual: logPricePerM2(sale) - sum(effects) };
   };
-  const examined = chosen.map(({ sale }) => examine(sale));
-  const residuals = examined.map(({ sale, effects }) => logPricePerM2(sale) - sum(effects));
-  const { weights, deviation } = weigh(model, own, chosen.map(({ traits }) => traits), residuals);
+  const traits = listed.map((sale, i) =>
+    traitsOf(filled(listedRows[i]!, typical), sale.is_approximate),
+  );
+  const examined: Examined[] = [];
+  const examinedAt = (i: number): Examined => (examined[i] ??= examine(listed[i]!, listedRows[i]));
 
+  // Surroundings ignore the subject's facts, or stating one good fact would bring in others with it.
+  const around = listed.slice(0, SURROUNDING).map((_, i) => examinedAt(i));
+  const aroundResiduals = around.map(({ residual }) => residual);
+  const { weights: nearness } = weigh(
+    model,
+    bare,
+    traits.slice(0, SURROUNDING).map(withoutFacts),
+    aroundResiduals,
+  );
   const unknown = stated.map(Number.isNaN);
   const effects = effectsOf(model, row).map((effect, feature) =>
-    unknown[feature] ? dot(weights, examined.map((each) => each.effects[feature]!)) : effect,
+    unknown[feature]
+      ? dot(
+          nearness,
+          around.map((each) => each.effects[feature]!),
+        )
+      : effect,
   );
+
+  const own = traitsOf(row, subject.is_approximate);
+  const chosen = best([...listed.keys()], WEIGHED, (i) =>
+    covariance(model.likeness, own, traits[i]!),
+  );
+  const residuals = chosen.map((i) => examinedAt(i).residual);
   const worth = sum(effects);
-  return { effects, unknown, sales: chosen.map(({ sale }) => sale), weights, adjusted: residuals.map((residual) => residual + worth), deviation, examine };
+  return {
+    ...weigh(
+      model,
+      own,
+      chosen.map((i) => traits[i]!),
+      residuals,
+    ),
+    effects,
+    unknown,
+    localLevel: middleOf(aroundResiduals, nearness),
+    sales: chosen.map((i) => listed[i]!),
+    adjusted: residuals.map((residual) => residual + worth),
+    examine: (sale) => examine(sale),
+  };
 }

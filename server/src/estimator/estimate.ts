@@ -8,15 +8,16 @@ import { compare } from './comparison';
 import { confidenceOf } from './confidence';
 import { explain, registerEffects } from './explanation';
 import type { ListingEffects } from './listing-model';
-import { best, dot, median, rounded, sum, weightedQuantile } from './maths/statistics';
+import { best, median, rounded, sum, weightedQuantile } from './maths/statistics';
 import { findContext, findPool, LEAST_SALES } from './pool';
 import type { RegisterModel } from './register-model';
 import { dayOfNumber, type Sale, type Subject } from './sale';
 import { saleAt, type SalesTable } from './sales-table';
+import { middleOf } from './weighing';
 
 const SHOWN = 10;
 /** This many sales of a pool stand for what is typical of it. */
-const TYPICAL_SAMPLE = 64;
+const TYPICAL_SAMPLE = 40;
 
 /** All that is known of the subject's type. */
 export interface Evidence {
@@ -30,36 +31,61 @@ const money = (perM2: number): number => Math.max(0.01, rounded(perM2, perM2 < 1
 
 function describe(sale: Sale, subject: Subject): NearbySale {
   const { id, lat, lng, is_approximate, sale_date, area_m2, price_bam } = sale;
-  return { id, lat, lng, is_approximate, distance_m: Math.round(metresBetween(subject, sale)), sale_date, area_m2, price_bam, per_m2: money(price_bam / area_m2) };
+  return {
+    id,
+    lat,
+    lng,
+    is_approximate,
+    distance_m: Math.round(metresBetween(subject, sale)),
+    sale_date,
+    area_m2,
+    price_bam,
+    per_m2: money(price_bam / area_m2),
+  };
 }
 
-export function estimate({ table, register, listings }: Evidence, subject: Subject, today: Day): EngineResult {
+export function estimate(
+  { table, register, listings }: Evidence,
+  subject: Subject,
+  today: Day,
+): EngineResult {
   const { members, radius_km } = findPool(table, subject, today);
   if (members.length < LEAST_SALES) {
     const context = findContext(table, subject, today).map((index) => saleAt(table, index));
     return {
       status: 'not_enough_data',
       comparable_count: members.length,
-      nearest_sales: context.map((sale) => describe(sale, subject)).sort((a, b) => a.distance_m - b.distance_m),
+      nearest_sales: context
+        .map((sale) => describe(sale, subject))
+        .sort((a, b) => a.distance_m - b.distance_m),
       uses_sample_data: context.some(({ is_sample }) => is_sample),
     };
   }
 
   const comparison = compare(register, table, members, subject, today);
   const { sales, weights } = comparison;
-  const borrowed = borrowedEffects(subject, sales, register.fitted, listings);
+  const borrowed = borrowedEffects(subject, comparison, register.fitted, listings);
   const shift = sum(borrowed.map(({ change }) => change));
   const adjusted = comparison.adjusted.map((price) => price + shift);
 
-  const centre = dot(weights, adjusted);
+  const centre = middleOf(adjusted, weights);
   const margin = register.reach * comparison.deviation;
   const range = {
     per_m2: money(Math.exp(centre)),
     low: money(Math.exp(Math.min(centre - margin, weightedQuantile(adjusted, weights, 0.2)))),
     high: money(Math.exp(Math.max(centre + margin, weightedQuantile(adjusted, weights, 0.8)))),
   };
-  const median_per_m2 = money(median(members.map((index) => table.price[index]! / table.area[index]!)));
-  const typicalSales = members.slice(0, TYPICAL_SAMPLE).map((index) => saleAt(table, index));
+  const median_per_m2 = money(
+    median(members.map((index) => table.price[index]! / table.area[index]!)),
+  );
+  const stride = Math.ceil(members.length / TYPICAL_SAMPLE);
+  const typicalSales = members
+    .filter((_, i) => i % stride === 0)
+    .map((index) => saleAt(table, index));
+
+  const effects = registerEffects(register.features, comparison, typicalSales).filter(
+    ({ factor }) => factor !== 'location' || !subject.is_approximate,
+  );
 
   return {
     status: 'ok',
@@ -71,9 +97,14 @@ export function estimate({ table, register, listings }: Evidence, subject: Subje
     median_per_m2,
     radius_km,
     comparable_count: members.length,
-    adjustments: explain([...registerEffects(register.features, comparison, typicalSales), ...borrowed], range.per_m2 / median_per_m2),
-    comparables: best([...sales.keys()], SHOWN, (i) => weights[i]!).map((i) => ({ ...describe(sales[i]!, subject), adjusted_per_m2: money(Math.exp(adjusted[i]!)) })),
-    newest_sale_date: dayOfNumber(members.reduce((newest, index) => Math.max(newest, table.day[index]!), -Infinity)),
+    adjustments: explain([...effects, ...borrowed], range.per_m2 / median_per_m2),
+    comparables: best([...sales.keys()], SHOWN, (i) => weights[i]!).map((i) => ({
+      ...describe(sales[i]!, subject),
+      adjusted_per_m2: money(Math.exp(adjusted[i]!)),
+    })),
+    newest_sale_date: dayOfNumber(
+      members.reduce((newest, index) => Math.max(newest, table.day[index]!), -Infinity),
+    ),
     uses_sample_data: members.some((index) => table.isSample[index] === 1),
   };
 }

@@ -14,7 +14,7 @@ const CONTEXT = { count: 5, km: 50 };
 
 export interface Pool {
   radius_km: number;
-  /** Rows of the table, in its own order. */
+  /** Rows of the table. */
   members: number[];
 }
 
@@ -29,19 +29,33 @@ function eligibility(table: SalesTable, subject: Subject, today: Day): (index: n
 
 export function findPool(table: SalesTable, subject: Subject, today: Day): Pool {
   const isEligible = eligibility(table, subject, today);
-  // The flat map stretches away from its latitude, so it only shortlists; the globe decides.
-  const stretch = Math.max(1, project({ lat: 0, lng: 1 }, table.latitude)[0] / project({ lat: 0, lng: 1 }, subject.lat)[0]);
-  const poolWithin = (radius_km: number): Pool => {
-    const members = within(table.tree, [...project(subject, table.latitude), 0], radius_km * stretch * 1.01).filter(
-      (index) => isEligible(index) && Math.round(metresBetween(subject, { lat: table.lat[index]!, lng: table.lng[index]! })) <= radius_km * 1000,
-    );
-    return { radius_km, members: Array.from(new Uint32Array(members).sort()) };
-  };
+  // The flat map stretches away from its latitude, so near the edge the globe decides.
+  const kmEastAt = (latitude: number): number => project({ lat: 0, lng: 1 }, latitude)[0];
+  const slack =
+    1.01 * Math.exp(Math.abs(Math.log(kmEastAt(table.latitude) / kmEastAt(subject.lat))));
+  const metresTo = (index: number): number =>
+    Math.round(metresBetween(subject, { lat: table.lat[index]!, lng: table.lng[index]! }));
+  const poolWithin = (radius_km: number): Pool => ({
+    radius_km,
+    members: within(
+      table.tree,
+      [...project(subject, table.latitude), 0],
+      radius_km * slack,
+      (index, km) =>
+        isEligible(index) && (km * slack < radius_km || metresTo(index) <= radius_km * 1000),
+    ),
+  });
   const near = poolWithin(NEAR_KM);
   return near.members.length >= ENOUGH_NEAR ? near : poolWithin(FAR_KM);
 }
 
 /** The nearest sales that would count but for their distance. */
 export function findContext(table: SalesTable, subject: Subject, today: Day): number[] {
-  return nearest(table.tree, [...project(subject, table.latitude), 0], CONTEXT.count, eligibility(table, subject, today), CONTEXT.km);
+  return nearest(
+    table.tree,
+    [...project(subject, table.latitude), 0],
+    CONTEXT.count,
+    eligibility(table, subject, today),
+    CONTEXT.km,
+  );
 }

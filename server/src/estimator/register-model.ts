@@ -22,7 +22,7 @@ export interface RegisterModel extends Layout {
 }
 
 /** Past the newest sale the trend fades out, adding at most this many years' worth, and 5%. */
-const CARRIED_YEARS = 0.5;
+const CARRIED_YEARS = 1 / 3;
 const MOST_CARRIED = Math.log(1.05);
 
 /** What each feature of the row adds to its log price. */
@@ -34,7 +34,10 @@ export function effectsOf({ ramps, forest, trend }: RegisterModel, row: Row): nu
   return effects;
 }
 
-export function traitsReader({ features, ramps }: Pick<RegisterModel, 'features' | 'ramps'>): (row: Row, isApproximate?: boolean) => Traits {
+export function traitsReader({
+  features,
+  ramps,
+}: Pick<RegisterModel, 'features' | 'ramps'>): (row: Row, isApproximate?: boolean) => Traits {
   const built = features.findIndex(({ factor }) => factor === 'year_built');
   const factRamps = ramps.filter(({ feature }) => feature > SIZE);
   return (row, isApproximate = false) => ({

@@ -32,10 +32,20 @@ export interface Offer extends Subject {
 
 type Priced = Sale | Offer;
 
-export const logPricePerM2 = ({ price_bam, area_m2 }: Priced): number => Math.log(price_bam / area_m2);
+export const logPricePerM2 = ({ price_bam, area_m2 }: Priced): number =>
+  Math.log(price_bam / area_m2);
 
-export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000;
-export const dayOfNumber = (days: number): Day => new Date(days * 86_400_000).toISOString().slice(0, 10);
+// A register repeats a few thousand days over and over.
+const dayNumbers = new Map<Day, number>();
+
+export function dayNumber(day: Day): number {
+  let days = dayNumbers.get(day);
+  if (days === undefined) dayNumbers.set(day, (days = Date.parse(day) / 86_400_000));
+  return days;
+}
+
+export const dayOfNumber = (days: number): Day =>
+  new Date(days * 86_400_000).toISOString().slice(0, 10);
 export const yearOfNumber = (days: number): number => 1970 + days / 365.25;
 export const yearOf = (day: Day): number => yearOfNumber(dayNumber(day));
 
@@ -46,7 +56,8 @@ export function project({ lat, lng }: Point, latitude: number): [east: number, n
 }
 
 /** A whole degree, so that one more sale does not move the map. */
-export const middleLatitude = (points: readonly Point[]): number => Math.round(median(points.map(({ lat }) => lat))) || 0;
+export const middleLatitude = (points: readonly Point[]): number =>
+  Math.round(median(points.map(({ lat }) => lat))) || 0;
 
 export function fingerprint({ lat, lng, area_m2, price_bam }: Priced): number {
   return stir(stir(stir(stir(1, lat * 1e6), lng * 1e6), area_m2 * 100), price_bam);
@@ -60,9 +71,12 @@ const nameOf = (item: Priced): string =>
  * With `about`, a sample of about that many.
  */
 export function shuffled<T extends Priced>(items: readonly T[], about = items.length): T[] {
-  return items
-    .filter((item) => fingerprint(item) / 2 ** 32 < about / items.length)
-    .map((item) => ({ item, key: fingerprint(item) >>> 2 }))
+  const keyed: { item: T; key: number }[] = [];
+  for (const item of items) {
+    const key = fingerprint(item) >>> 2;
+    if (key / 2 ** 30 < about / items.length) keyed.push({ item, key });
+  }
+  return keyed
     .sort((a, b) => a.key - b.key || (nameOf(a.item) < nameOf(b.item) ? -1 : 1))
     .map(({ item }) => item);
 }
@@ -72,6 +86,12 @@ export function byType<T extends Subject, Result>(
   make: (items: T[], type: PropertyType) => Result,
 ): Record<PropertyType, Result> {
   return Object.fromEntries(
-    PROPERTY_TYPES.map((type) => [type, make(items.filter((item) => item.type === type), type)]),
+    PROPERTY_TYPES.map((type) => [
+      type,
+      make(
+        items.filter((item) => item.type === type),
+        type,
+      ),
+    ]),
   ) as Record<PropertyType, Result>;
 }

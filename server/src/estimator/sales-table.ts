@@ -34,7 +34,10 @@ interface ColumnType<Column> {
   BYTES_PER_ELEMENT: number;
 }
 
-function shared<Column extends { set: (values: ArrayLike<number>) => void }>(Type: ColumnType<Column>, values: ArrayLike<number>): Column {
+function shared<Column extends { set: (values: ArrayLike<number>) => void }>(
+  Type: ColumnType<Column>,
+  values: ArrayLike<number>,
+): Column {
   const column = new Type(new SharedArrayBuffer(values.length * Type.BYTES_PER_ELEMENT));
   column.set(values);
   return column;
@@ -42,10 +45,15 @@ function shared<Column extends { set: (values: ArrayLike<number>) => void }>(Typ
 
 function runningTotals(lengths: number[]): Uint32Array {
   let total = 0;
-  return shared(Uint32Array, lengths.map((length) => (total += length)));
+  return shared(
+    Uint32Array,
+    lengths.map((length) => (total += length)),
+  );
 }
 
-function packFacts(sales: readonly Sale[]): Pick<SalesTable, 'factKeys' | 'factValues' | 'factEnds' | 'keys' | 'words' | 'landUse'> {
+function packFacts(
+  sales: readonly Sale[],
+): Pick<SalesTable, 'factKeys' | 'factValues' | 'factEnds' | 'keys' | 'words' | 'landUse'> {
   const factEnds = runningTotals(sales.map(({ facts }) => Object.keys(facts).length));
   const factKeys = new Uint8Array(new SharedArrayBuffer(factEnds.at(-1) ?? 0));
   const factValues = new Float32Array(new SharedArrayBuffer(4 * factKeys.length));
@@ -62,32 +70,71 @@ function packFacts(sales: readonly Sale[]): Pick<SalesTable, 'factKeys' | 'factV
       factValues[at++] = typeof value === 'string' ? words.indexOf(value) : Number(value);
     }
   }
-  const landUse = shared(Int16Array, sales.map(({ facts }) => words.indexOf(facts.land_use as string)));
+  const landUse = shared(
+    Int16Array,
+    sales.map(({ facts }) => words.indexOf(facts.land_use as string)),
+  );
   return { factKeys, factValues, factEnds, keys, words, landUse };
 }
 
 export function packSales(type: PropertyType, unordered: readonly Sale[]): SalesTable {
-  const sales = shuffled(unordered);
-  const latitude = middleLatitude(sales);
-  const { order, axes, coordinates } = buildKdTree(sales, (sale) => [...project(sale, latitude), 0]);
+  const mixed = shuffled(unordered);
+  const latitude = middleLatitude(mixed);
+  const { order, axes, coordinates } = buildKdTree(mixed, (sale) => [
+    ...project(sale, latitude),
+    0,
+  ]);
+  // In the tree's order, the sales of a pool lie together in memory.
+  const sales = Array.from(order, (index) => mixed[index]!);
   return {
     type,
     latitude,
-    tree: { order: shared(Uint32Array, order), axes: shared(Uint8Array, axes), coordinates: shared(Float32Array, coordinates) },
-    lat: shared(Float64Array, sales.map((sale) => sale.lat)),
-    lng: shared(Float64Array, sales.map((sale) => sale.lng)),
-    area: shared(Float64Array, sales.map((sale) => sale.area_m2)),
-    price: shared(Float64Array, sales.map((sale) => sale.price_bam)),
-    day: shared(Int32Array, sales.map((sale) => dayNumber(sale.sale_date))),
-    isApproximate: shared(Uint8Array, sales.map((sale) => Number(sale.is_approximate))),
-    isSample: shared(Uint8Array, sales.map((sale) => Number(sale.is_sample))),
+    tree: {
+      order: shared(
+        Uint32Array,
+        order.map((_, i) => i),
+      ),
+      axes: shared(Uint8Array, axes),
+      coordinates: shared(Float32Array, coordinates),
+    },
+    lat: shared(
+      Float64Array,
+      sales.map((sale) => sale.lat),
+    ),
+    lng: shared(
+      Float64Array,
+      sales.map((sale) => sale.lng),
+    ),
+    area: shared(
+      Float64Array,
+      sales.map((sale) => sale.area_m2),
+    ),
+    price: shared(
+      Float64Array,
+      sales.map((sale) => sale.price_bam),
+    ),
+    day: shared(
+      Int32Array,
+      sales.map((sale) => dayNumber(sale.sale_date)),
+    ),
+    isApproximate: shared(
+      Uint8Array,
+      sales.map((sale) => Number(sale.is_approximate)),
+    ),
+    isSample: shared(
+      Uint8Array,
+      sales.map((sale) => Number(sale.is_sample)),
+    ),
     ids: shared(Uint8Array, Buffer.from(sales.map(({ id }) => id).join(''))),
     idEnds: runningTotals(sales.map(({ id }) => Buffer.byteLength(id))),
     ...packFacts(sales),
   };
 }
 
-function factsAt({ factKeys, factValues, factEnds, keys, words }: SalesTable, index: number): Facts {
+function factsAt(
+  { factKeys, factValues, factEnds, keys, words }: SalesTable,
+  index: number,
+): Facts {
   const facts: Record<string, FactValue> = {};
   for (let at = factEnds[index - 1] ?? 0; at < factEnds[index]!; at += 1) {
     const { key, kind } = keys[factKeys[at]!]!;
@@ -99,7 +146,11 @@ function factsAt({ factKeys, factValues, factEnds, keys, words }: SalesTable, in
 
 export function saleAt(table: SalesTable, index: number): Sale {
   return {
-    id: Buffer.from(table.ids.buffer).toString('utf8', table.idEnds[index - 1] ?? 0, table.idEnds[index]),
+    id: Buffer.from(table.ids.buffer).toString(
+      'utf8',
+      table.idEnds[index - 1] ?? 0,
+      table.idEnds[index],
+    ),
     type: table.type,
     lat: table.lat[index]!,
     lng: table.lng[index]!,

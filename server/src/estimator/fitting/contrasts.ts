@@ -20,7 +20,11 @@ export interface Contrast {
   variance: number;
 }
 
-export function contrastsOf(count: number, width: number, contrastAt: (index: number) => Contrast): Contrasts {
+export function contrastsOf(
+  count: number,
+  width: number,
+  contrastAt: (index: number) => Contrast,
+): Contrasts {
   const contrasts = {
     width,
     neighbours: new Uint32Array(count * width),
@@ -36,24 +40,41 @@ export function contrastsOf(count: number, width: number, contrastAt: (index: nu
   return contrasts;
 }
 
+/** Contrasts with `share` of the neighbours' plain mean. */
+export function evenContrasts(neighbours: readonly number[][], share: number): Contrasts {
+  const width = neighbours.reduce((most, { length }) => Math.max(most, length), 0);
+  return contrastsOf(neighbours.length, width, (i) => {
+    const own = neighbours[i]!;
+    return { neighbours: own, weights: own.map(() => share / own.length), variance: 1 };
+  });
+}
+
 /** Each value less its neighbours' weighted mean, over the expected size of that. */
-export function differences({ width, neighbours, weights, precisions }: Contrasts, values: Float64Array): Float64Array {
+export function differences(
+  { width, neighbours, weights, precisions }: Contrasts,
+  values: Float64Array,
+): Float64Array {
   const result = new Float64Array(values.length);
   for (let i = 0; i < values.length; i += 1) {
     let difference = values[i]!;
-    for (let k = i * width; k < (i + 1) * width; k += 1) difference -= weights[k]! * values[neighbours[k]!]!;
+    for (let k = i * width; k < (i + 1) * width; k += 1)
+      difference -= weights[k]! * values[neighbours[k]!]!;
     result[i] = difference * precisions[i]!;
   }
   return result;
 }
 
 /** The transpose of `differences`: hands each error back to the values that it came from. */
-export function blame({ width, neighbours, weights, precisions }: Contrasts, errors: Float64Array): Float64Array {
+export function blame(
+  { width, neighbours, weights, precisions }: Contrasts,
+  errors: Float64Array,
+): Float64Array {
   const result = new Float64Array(errors.length);
   for (let i = 0; i < errors.length; i += 1) {
     const error = errors[i]! * precisions[i]!;
     result[i]! += error;
-    for (let k = i * width; k < (i + 1) * width; k += 1) result[neighbours[k]!]! -= weights[k]! * error;
+    for (let k = i * width; k < (i + 1) * width; k += 1)
+      result[neighbours[k]!]! -= weights[k]! * error;
   }
   return result;
 }

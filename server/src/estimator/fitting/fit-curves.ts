@@ -18,7 +18,13 @@ export interface Prior extends Ramp {
 export function marketPriors(rows: readonly Row[]): Prior[] {
   const years = ascending(rows.map((row) => row[TIME]!));
   const [first, last] = [years[0]!, years.at(-1)!];
-  const prior = (from: number, to: number, leeway: number): Prior => ({ feature: TIME, from: Math.max(first, from), to, slope: 0, leeway });
+  const prior = (from: number, to: number, leeway: number): Prior => ({
+    feature: TIME,
+    from: Math.max(first, from),
+    to,
+    slope: 0,
+    leeway,
+  });
   const priors = [prior(first, last, 0.08)];
   for (let from = last - 0.5; from > first; from -= 0.5) priors.push(prior(from, last, 0.03));
   for (let month = 0; month < 24 && last - month / 12 > first; month += 1) {
@@ -30,10 +36,17 @@ export function marketPriors(rows: readonly Row[]): Prior[] {
 const KNOT_SHARES = [0.002, 0.03, 0.15, 0.35, 0.6, 0.8, 0.95, 0.998];
 
 /** For each fact a straight line, bends between its quantiles, and the assumed value as a start. */
-export function factPriors(type: PropertyType, features: readonly Feature[], rows: readonly Row[], isFitted: (factor: string) => boolean): Prior[] {
+export function factPriors(
+  type: PropertyType,
+  features: readonly Feature[],
+  rows: readonly Row[],
+  isFitted: (factor: string) => boolean,
+): Prior[] {
   return features.flatMap((description, feature): Prior[] => {
     if (feature < SIZE || !isFitted(description.factor)) return [];
-    const values = ascending(rows.map((row) => row[feature]!).filter((value) => !Number.isNaN(value)));
+    const values = ascending(
+      rows.map((row) => row[feature]!).filter((value) => !Number.isNaN(value)),
+    );
     const [least, most] = [values[0]!, values.at(-1)!];
     if (!(least < most)) return [];
 
@@ -46,11 +59,13 @@ export function factPriors(type: PropertyType, features: readonly Feature[], row
       const { from, to, slope } = assumed;
       priors.push({ feature, from, to, slope, leeway: Math.abs(slope) * 0.7 });
     }
-    const knots = [...new Set(KNOT_SHARES.map((share) => values[Math.round(share * (values.length - 1))]!))];
+    const knots = [
+      ...new Set(KNOT_SHARES.map((share) => values[Math.round(share * (values.length - 1))]!)),
+    ];
     if (knots.length <= 2) allow(least, most, 0.03);
     else {
-      allow(knots[0]!, knots.at(-1)!, feature === SIZE ? 0.3 : 0.1);
-      knots.slice(1).forEach((to, i) => allow(knots[i]!, to, 0.04));
+      allow(knots[0]!, knots.at(-1)!, feature === SIZE ? 0.3 : 0.15);
+      knots.slice(1).forEach((to, i) => allow(knots[i]!, to, 0.06));
     }
     return priors;
   });
@@ -59,9 +74,19 @@ export function factPriors(type: PropertyType, features: readonly Feature[], row
 const ROUNDS = 3;
 
 /** Bayesian ridge regression on the contrasts, reweighted so that wild prices count for little. */
-export function fitCurves(priors: readonly Prior[], rows: readonly Row[], prices: Float64Array, contrasts: Contrasts): Ramp[] {
+export function fitCurves(
+  priors: readonly Prior[],
+  rows: readonly Row[],
+  prices: Float64Array,
+  contrasts: Contrasts,
+): Ramp[] {
   const size = priors.length;
-  const columns = priors.map((prior) => differences(contrasts, prices.map((_, i) => climbed(prior, rows[i]!))));
+  const columns = priors.map((prior) =>
+    differences(
+      contrasts,
+      prices.map((_, i) => climbed(prior, rows[i]!)),
+    ),
+  );
   const targets = differences(contrasts, prices);
   let slopes = priors.map(() => 0);
   for (let round = 0; round < ROUNDS; round += 1) {
@@ -74,7 +99,8 @@ export function fitCurves(priors: readonly Prior[], rows: readonly Row[], prices
     const matrix = new Float64Array(size * size);
     const right = priors.map(({ slope, leeway }, c) => {
       const weighted = columns[c]!.map((value, i) => value * trust[i]!);
-      for (let other = 0; other <= c; other += 1) matrix[c * size + other] = innerProduct(weighted, columns[other]!);
+      for (let other = 0; other <= c; other += 1)
+        matrix[c * size + other] = innerProduct(weighted, columns[other]!);
       matrix[c * size + c]! += 1 / leeway ** 2;
       return innerProduct(weighted, targets) + slope / leeway ** 2;
     });

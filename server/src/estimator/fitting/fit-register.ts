@@ -12,11 +12,11 @@ import {
   type Traits,
 } from '../likeness';
 import { buildKdTree, nearest, type Position } from '../maths/kd-tree';
-import { best, quantile, sum } from '../maths/statistics';
+import { best, median, quantile, sum } from '../maths/statistics';
 import { traitsReader, type RegisterModel } from '../register-model';
 import { fingerprint, logPricePerM2, yearOf, type Sale } from '../sale';
 import { emptyForest, questionsFor } from '../trees';
-import { contrastsOf, differences, scaleOf, type Contrasts } from './contrasts';
+import { contrastsOf, differences, scaleOf } from './contrasts';
 import { factPriors, fitCurves, marketPriors } from './fit-curves';
 import { growForest } from './grow-forest';
 import { filledFromNeighbours, layoutFor } from './prepare';
@@ -24,14 +24,34 @@ import { tuneLikeness } from './tune-likeness';
 
 /** Sales that must differ in a fact before the register is trusted on it. */
 const LEAST_VARIETY = 12;
-const CANDIDATES = 40;
+/** Fewer sales than this would teach their own noise. */
+const LEAST_SALES = 30;
+const CANDIDATES = 32;
 const ROUGH_NEIGHBOURS = 8;
-const NEIGHBOURS = 20;
+const NEIGHBOURS = 16;
 /** In choosing neighbours, a year counts as this far. */
 const KM_PER_YEAR = 0.1;
-const RANGE_SHARE = 0.58;
+/** The least range holds this share of sales when each is valued from the others. */
+const RANGE_SHARE = 0.62;
+/** A handful of sales can agree by chance; normal errors would need this many deviations. */
+const LEAST_REACH = 0.84;
 
-const positionOf = (row: Row): Position => [row[EAST]!, row[NORTH]!, row[TIME]! * KM_PER_YEAR];
+/** Each sale's nearest others. As in a pool, land is compared with land of its own use. */
+function candidatesOf(sales: readonly Sale[], rows: readonly Row[]): number[][] {
+  const positionOf = (row: Row): Position => [row[EAST]!, row[NORTH]!, row[TIME]! * KM_PER_YEAR];
+  const tree = buildKdTree(rows, positionOf);
+  const uses = sales.map(({ facts }) => facts.land_use);
+  return rows.map((row, i) => {
+    const near = nearest(tree, positionOf(row), CANDIDATES, (j) => j !== i);
+    const alike = near.filter((j) => uses[j] === uses[i]);
+    return alike.length > 0 ? alike : near;
+  });
+}
+
+function doubtsOf(errors: Float64Array): Float64Array {
+  const scale = scaleOf(errors);
+  return errors.map((error) => Math.max(1, doubtOf(error / scale)));
+}
 
 function trendOf(ramps: readonly Ramp[], rows: readonly Row[]): RegisterModel['trend'] {
   const newest = rows.reduce((a, b) => (b[TIME]! > a[TIME]! ? b : a));
@@ -42,7 +62,7 @@ function trendOf(ramps: readonly Ramp[], rows: readonly Row[]): RegisterModel['t
 
 /** `sales` are of the one type, and shuffled. */
 export function fitRegister(type: PropertyType, sales: readonly Sale[]): RegisterModel {
-  const layout = layoutFor(type, sales, LEAST_VARIETY);
+  const layout = layoutFor(type, sales, sales.length < LEAST_SALES ? Infinity : LEAST_VARIETY);
   const stated = sales.map((sale) => rowOf(layout, sale, yearOf(sale.sale_date)));
   const typical = typicalRow(
     stated,
@@ -61,10 +81,7 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     };
   }
 
-  const tree = buildKdTree(stated, positionOf);
-  const candidates = stated.map((row, i) =>
-    nearest(tree, positionOf(row), CANDIDATES, (j) => j !== i),
-  );
+  const candidates = candidatesOf(sales, stated);
   const rows = filledFromNeighbours(stated, candidates, typical);
   const prices = Float64Array.from(sales, logPricePerM2);
   const priors = [
@@ -83,7 +100,7 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     traits: Traits[],
     doubts: Float64Array,
     width: number,
-  ): { contrasts: Contrasts; ramps: Ramp[]; residuals: Float64Array; errors: Float64Array } => {
+  ): { ramps: Ramp[]; residuals: Float64Array; errors: Float64Array } => {
     const contrasts = contrastsOf(rows.length, width, (i) => {
       const neighbours = mostAlike(likeness, traits, i, width);
       const { weights, variance } = weigher(
@@ -95,18 +112,18 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     });
     const ramps = fitCurves(priors, rows, prices, contrasts);
     const residuals = prices.map((price, i) => price - sum(curveEffects(ramps, rows[i]!)));
-    return { contrasts, ramps, residuals, errors: differences(contrasts, residuals) };
+    return { ramps, residuals, errors: differences(contrasts, residuals) };
   };
 
   // A rough fit first, to tell which sales are alike and which prices are doubtful.
   const rough = fitWith(
     STARTING_LIKENESS,
     traitsUnder([]),
-    prices.map(() => 1),
+    doubtsOf(prices.map((price, i) => price - median(candidates[i]!.map((j) => prices[j]!)))),
     ROUGH_NEIGHBOURS,
   );
   const roughScale = scaleOf(rough.errors);
-  const doubts = rough.errors.map((error) => Math.max(1, doubtOf(error / roughScale)));
+  const doubts = doubtsOf(rough.errors);
   const traits = traitsUnder(rough.ramps);
   const likeness = tuneLikeness(rows.length, (i) => {
     const neighbours = mostAlike(STARTING_LIKENESS, traits, i, NEIGHBOURS);
@@ -119,7 +136,7 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     };
   });
 
-  const { contrasts, ramps, residuals, errors } = fitWith(likeness, traits, doubts, NEIGHBOURS);
+  const { ramps, residuals, errors } = fitWith(likeness, traits, doubts, NEIGHBOURS);
   const scale = scaleOf(errors);
   return {
     ...layout,
@@ -129,11 +146,11 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
       rows,
       fingerprints: sales.map(fingerprint),
       residuals,
-      contrasts,
+      neighbours: candidates,
     }),
     trend: trendOf(ramps, rows),
     likeness,
     scale,
-    reach: Math.max(0.8, quantile(errors.map(Math.abs), RANGE_SHARE) / scale),
+    reach: Math.max(LEAST_REACH, quantile(errors.map(Math.abs), RANGE_SHARE) / scale),
   };
 }

@@ -2,9 +2,9 @@
 import type { Row } from '../features';
 import { doubtOf } from '../likeness';
 import { draw } from '../maths/hash';
-import { ascending, rounded } from '../maths/statistics';
+import { ascending, median, rounded } from '../maths/statistics';
 import { answer, emptyForest, type Forest, type Question } from '../trees';
-import { blame, differences, scaleOf, type Contrasts } from './contrasts';
+import { blame, differences, evenContrasts, scaleOf } from './contrasts';
 
 const BINS = 128;
 const DEPTH = 6;
@@ -12,6 +12,11 @@ const LEAST_IN_LEAF = 10;
 /** Each leaf is pulled toward zero as if it held this many more sales. */
 const LEAF_PRIOR = 20;
 const RATE = 0.1;
+/** Half the trees' answer is the mean of a model with them and one without, which beats both. */
+const TRUST = 0.5;
+/** The rest of the neighbours' level is left in, for the trees to learn the broad lie of prices. */
+const LOCATION_REMOVED = 0.8;
+const [LEAST_SALES, MOST_TREES] = [200, 150];
 const SHARE_OF_QUESTIONS = 0.5;
 const SHARE_OF_SALES = 0.6;
 
@@ -49,7 +54,6 @@ function bestCut(
   members: Uint32Array,
   pulls: Float64Array,
   total: number,
-  luck: number,
 ): { bin: number; gain: number } {
   sums.fill(0);
   counts.fill(0);
@@ -60,11 +64,11 @@ function bestCut(
   }
   const best = { bin: 0, gain: 0 };
   const unsplit = total ** 2 / (members.length + LEAF_PRIOR);
-  const stride = Math.ceil(thresholds.length / 128);
+
   for (let bin = 0, sum = 0, count = 0; bin < thresholds.length; bin += 1) {
     sum += sums[bin]!;
     count += counts[bin]!;
-    if (count < LEAST_IN_LEAF || bin % stride !== Math.floor(luck * stride)) continue;
+    if (count < LEAST_IN_LEAF) continue;
     if (members.length - count < LEAST_IN_LEAF) break;
     const gain =
       sum ** 2 / (count + LEAF_PRIOR) +
@@ -93,21 +97,22 @@ export interface Training {
   fingerprints: readonly number[];
   /** Log prices less the curves. */
   residuals: Float64Array;
-  contrasts: Contrasts;
+  neighbours: readonly number[][];
 }
 
 /** Gradient boosting on the contrasts: it learns what the curves miss, such as a lift by floor. */
 export function growForest(
   questions: Question[],
-  { rows, fingerprints, residuals, contrasts }: Training,
+  { rows, fingerprints, residuals, neighbours }: Training,
 ): Forest {
+  const contrasts = evenContrasts(neighbours, LOCATION_REMOVED);
   const columns = questions.map((question) => binned(question, rows));
-  const left = residuals.slice();
+  const level = median(residuals);
+  const left = residuals.map((residual) => residual - level);
   const scale = scaleOf(differences(contrasts, left));
   const everyone = new Uint32Array(rows.length).map((_, i) => i);
-  const rounds = rows.length < 200 ? 0 : Math.min(150, Math.round(1.5 * Math.sqrt(rows.length)));
-  const step = RATE / (contrasts.precisions.reduce((a, b) => a + b * b, 0) / rows.length);
-  const leastGain = 0 * scale ** 2;
+  const rounds =
+    rows.length < LEAST_SALES ? 0 : Math.min(MOST_TREES, Math.round(1.5 * Math.sqrt(rows.length)));
 
   const forest = emptyForest(questions);
   for (let round = 0; round < rounds; round += 1) {
@@ -116,18 +121,17 @@ export function growForest(
     const grow = (members: Uint32Array, all: Uint32Array, node: number): void => {
       let total = 0;
       for (let m = 0; m < members.length; m += 1) total += pulls[members[m]!]!;
-      const value = rounded((step * total) / (members.length + LEAF_PRIOR), 5) || 0;
-      let best = { question: -1, bin: 0, gain: leastGain };
+      const value = rounded((RATE * total) / (members.length + LEAF_PRIOR), 5) || 0;
+      let best = { question: -1, bin: 0, gain: 0 };
       if (node < 2 ** DEPTH && members.length >= 2 * LEAST_IN_LEAF) {
         columns.forEach((column, question) => {
-          const luck = draw(round * 4096 + node, question) / SHARE_OF_QUESTIONS;
-          if (luck >= 1) return;
-          const cut = bestCut(column, members, pulls, total, luck);
+          if (draw(round * 4096 + node, question) >= SHARE_OF_QUESTIONS) return;
+          const cut = bestCut(column, members, pulls, total);
           if (cut.gain > best.gain) best = { question, ...cut };
         });
       }
       const column = columns[best.question];
-      const at = forest.values.push(value) - 1;
+      const at = forest.values.push(value * TRUST) - 1;
       forest.asks.push(best.question);
       forest.thresholds.push(column?.thresholds[best.bin] ?? 0);
       forest.above.push(0);

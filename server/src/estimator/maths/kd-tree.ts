@@ -23,9 +23,10 @@ function swap({ order, coordinates }: KdTree, a: number, b: number): void {
   }
 }
 
-function widestAxis({ coordinates }: KdTree, first: number, last: number): number {
+/** Along each axis; of a long run, judged from a sample. */
+function widths(coordinates: Float32Array, first: number, last: number): number[] {
   const step = 1 + ((last - first) >> 6);
-  const widths = [0, 1, 2].map((axis) => {
+  return [0, 1, 2].map((axis) => {
     let [least, most] = [Infinity, -Infinity];
     for (let i = first; i <= last; i += step) {
       least = Math.min(least, coordinates[3 * i + axis]!);
@@ -33,7 +34,6 @@ function widestAxis({ coordinates }: KdTree, first: number, last: number): numbe
     }
     return most - least;
   });
-  return widths.indexOf(Math.max(...widths));
 }
 
 /** Hoare's selection: leaves smaller values before `middle` and larger ones after it. */
@@ -62,7 +62,8 @@ export function buildKdTree<T>(items: readonly T[], positionOf: (item: T) => Pos
   const split = (first: number, last: number): void => {
     if (last - first < LEAF_SIZE) return;
     const middle = (first + last) >> 1;
-    tree.axes[middle] = widestAxis(tree, first, last);
+    const spans = widths(tree.coordinates, first, last);
+    tree.axes[middle] = spans.indexOf(Math.max(...spans));
     partition(tree, first, last, middle, tree.axes[middle]);
     split(first, middle - 1);
     split(middle + 1, last);
@@ -81,7 +82,10 @@ function search(
   const from = position.map(Math.fround);
   const [east, north, time] = [from[0]!, from[1]!, from[2]!];
   const offer = (i: number): void => {
-    const squared = (coordinates[3 * i]! - east) ** 2 + (coordinates[3 * i + 1]! - north) ** 2 + (coordinates[3 * i + 2]! - time) ** 2;
+    const squared =
+      (coordinates[3 * i]! - east) ** 2 +
+      (coordinates[3 * i + 1]! - north) ** 2 +
+      (coordinates[3 * i + 2]! - time) ** 2;
     if (squared < squaredReach) squaredReach = visit(order[i]!, squared);
   };
   const descend = (first: number, last: number): void => {
@@ -101,17 +105,33 @@ function search(
   descend(0, order.length - 1);
 }
 
-export function within(tree: KdTree, position: Position, reach: number): number[] {
+export function within(
+  tree: KdTree,
+  position: Position,
+  reach: number,
+  accepts: (index: number, distance: number) => boolean,
+): number[] {
   const found: number[] = [];
-  search(tree, position, reach ** 2, (index) => {
-    found.push(index);
+  search(tree, position, reach ** 2, (index, squared) => {
+    if (accepts(index, Math.sqrt(squared))) found.push(index);
     return reach ** 2;
   });
   return found;
 }
 
+/** The diagonal of the box around a run of `order`. */
+export function extentOf({ coordinates }: KdTree, first: number, last: number): number {
+  return Math.hypot(...widths(coordinates, first, last));
+}
+
 /** Up to `count` accepted points within reach, nearest first. */
-export function nearest(tree: KdTree, position: Position, count: number, accepts: (index: number) => boolean, reach = Infinity): number[] {
+export function nearest(
+  tree: KdTree,
+  position: Position,
+  count: number,
+  accepts: (index: number) => boolean,
+  reach = Infinity,
+): number[] {
   const found: number[] = [];
   const distances: number[] = [];
   search(tree, position, reach ** 2, (index, distance) => {
