@@ -1,6 +1,6 @@
 import type { Language } from './language';
 
-const KM_PER_EURO = 1.95583;
+export const KM_PER_EURO = 1.95583;
 const SEPARATORS = { bs: { group: '.', decimal: ',' }, en: { group: ',', decimal: '.' } };
 
 /** Keeps a figure and its unit on one line. */

@@ -48,7 +48,7 @@ export function locationRow(
   return { id, level, parent_id, name, aliases, lat, lng, rank, boundary: null };
 }
 
-function builtInRows(): LocationRow[] {
+export function builtInRows(): LocationRow[] {
   const largeCities = LARGE_CITIES.map((spot) => locationRow('city', null, spot));
   const rest = MUNICIPALITIES.flatMap(({ seat, city, aliases, neighbourhoods = [] }) => {
     const parent =

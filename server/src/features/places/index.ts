@@ -6,10 +6,11 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { importPlacesFile } from './importing';
+export { builtInRows } from './built-in';
 export { locatePin } from './locate';
 export { sampleMarkets, type SampleMarket } from './sample-markets';
 export { sampleProperty } from './sample-property';
-export { placeTree, type PlaceTree } from './tree';
+export { placeTree, PlaceTree } from './tree';
 
 export const places: Feature = {
   name: 'places',

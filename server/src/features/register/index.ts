@@ -1,18 +1,25 @@
-import type { Feature } from '#platform';
+import { scheduled, type Feature } from '#platform';
 
-import { importSalesFile } from './importing';
+import { importSalesFile } from './commands';
+import { closeAbandoned } from './importing';
 import { routes } from './routes';
+import { sweepFailedImports } from './sales';
 import { addSampleSales } from './sample';
 import { migrations } from './tables';
 
-export { importSalesFile } from './importing';
 export { afterRegisterChange, registerChanged } from './changes';
-export { loadUsableSales, usableSaleBatches, usableSales } from './sales';
+export { importSalesFile, rehearseImport } from './commands';
+export { readSalesFile } from './reading/sales';
+export { usableSaleBatches } from './sales';
+export type { LocatedSale } from './tables';
 
 export const register: Feature = {
   name: 'register',
   migrations,
+  // The embedded database has one process, so whatever was running has died.
+  prepare: (ctx) => closeAbandoned(ctx, ctx.settings.DATABASE_URL ? undefined : 0),
   routes,
+  jobs: [scheduled('sweep-failed-imports', '20 3 * * *', sweepFailedImports)],
   tasks: [importSalesFile],
   sample: addSampleSales,
 };
