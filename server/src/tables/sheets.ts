@@ -49,7 +49,7 @@ async function workbookSheets(bytes: Uint8Array): Promise<Cell[][][]> {
 function textSheet(bytes: Uint8Array, fit: (rows: Cell[][]) => number): Cell[][] {
   checkLength(countLines(bytes));
   const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  const text = new TextDecoder(encoding?.replace(/-sig$/i, '') ?? 'utf-8')
+  const text = new TextDecoder(encoding?.replace(/-sig$|-(?=[lb]e$)/i, '') ?? 'utf-8')
     .decode(bytes)
     .replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new TableError(NOT_A_TABLE);
