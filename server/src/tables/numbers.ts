@@ -4,7 +4,8 @@ type Mark = '.' | ',';
 type Readings = Record<Mark, number | null>;
 
 const DRESSING =
-  /^(?:km|bam|км|eur|[€$£])|(?:[.,]-+)?(?:km|bam|км|eur|[€$£%°]|[mм][2²]|c?m|god|g)?\.?$/gi;
+  /^(?:km|bam|км|eur|[€$£])|(?:[.,]-+)?(?:km|bam|км|eur|[€$£%°]|[mм]2|c?m|god|g)?\.?$/gi;
+const ACCOUNTING_MINUS = /^(?:\(([\d.,]+)\)|([\d.,]+)-)$/;
 const FORMS: Record<Mark, RegExp> = {
   '.': /^[-+]?(?:[1-9]\d{0,2}(?:,\d{2,3})*,\d{3}|\d+|(?=\.\d))(?:\.\d+)?(?:e[-+]?\d+)?$/i,
   ',': /^[-+]?(?:[1-9]\d{0,2}(?:\.\d{3})+|\d+|(?=,\d))(?:,\d+)?(?:e[-+]?\d+)?$/i,
@@ -14,9 +15,11 @@ const FORMS: Record<Mark, RegExp> = {
 function readingsOf(text: string): Readings {
   const bare = text
     .slice(0, 60)
+    .normalize('NFKC')
     .replace(/[\s'’]/g, '')
     .replace(/^[−–]/, '-')
-    .replace(DRESSING, '');
+    .replace(DRESSING, '')
+    .replace(ACCOUNTING_MINUS, '-$1$2');
   return {
     '.': FORMS['.'].test(bare) ? Number(bare.replaceAll(',', '')) : null,
     ',': FORMS[','].test(bare) ? Number(bare.replaceAll('.', '').replace(',', '.')) : null,
