@@ -1,5 +1,4 @@
 export { backtest } from './backtest';
-export { estimate } from './old';
 export { fitModel, MODEL_FORMAT, type Model } from './model';
 export { findOutliers, type OutlierReason } from './outliers';
 export type { Offer, Sale, Subject } from './sale';

@@ -6,7 +6,7 @@ import { climbed, type Ramp } from '../curves';
 import { SIZE, TIME, type Feature, type Row } from '../features';
 import { doubtOf } from '../likeness';
 import { solverOf } from '../maths/cholesky';
-import { ascending } from '../maths/statistics';
+import { ascending, sum } from '../maths/statistics';
 import { differences, scaleOf, type Contrasts } from './contrasts';
 
 /** A ramp before the fit: its slope is what we expect, give or take `leeway`. */
@@ -72,14 +72,19 @@ export function factPriors(
 }
 
 const ROUNDS = 3;
+/** Twice Akaike's correction, since a median of errors flatters a fit more than their mean does. */
+const OPTIMISM = 2;
 
-/** Bayesian ridge regression on the contrasts, reweighted so that wild prices count for little. */
+/**
+ * Bayesian ridge regression on the contrasts, reweighted so that wild prices count for little.
+ * `optimism` is how many times larger its errors will be on sales that it has not seen.
+ */
 export function fitCurves(
   priors: readonly Prior[],
   rows: readonly Row[],
   prices: Float64Array,
   contrasts: Contrasts,
-): Ramp[] {
+): { ramps: Ramp[]; optimism: number } {
   const size = priors.length;
   const columns = priors.map((prior) =>
     differences(
@@ -89,12 +94,13 @@ export function fitCurves(
   );
   const targets = differences(contrasts, prices);
   let slopes = priors.map(() => 0);
+  let optimism = 1;
   for (let round = 0; round < ROUNDS; round += 1) {
     const errors = targets.slice();
     columns.forEach((column, c) => {
       for (let i = 0; i < errors.length; i += 1) errors[i]! -= slopes[c]! * column[i]!;
     });
-    const scale = scaleOf(errors);
+    const scale = scaleOf(errors) * optimism;
     const trust = errors.map((error) => 1 / (scale ** 2 * doubtOf(error / scale)));
     const matrix = new Float64Array(size * size);
     const right = priors.map(({ slope, leeway }, c) => {
@@ -104,9 +110,20 @@ export function fitCurves(
       matrix[c * size + c]! += 1 / leeway ** 2;
       return innerProduct(weighted, targets) + slope / leeway ** 2;
     });
-    slopes = solverOf(matrix, size)(right);
+    const solve = solverOf(matrix, size);
+    slopes = solve(right);
+    const learned = sum(
+      priors.map(
+        ({ leeway }, c) =>
+          1 - solve(priors.map((_, other) => Number(other === c)))[c]! / leeway ** 2,
+      ),
+    );
+    optimism = 1 + (OPTIMISM * learned) / rows.length;
   }
-  return priors.map(({ feature, from, to }, c) => ({ feature, from, to, slope: slopes[c]! }));
+  return {
+    ramps: priors.map(({ feature, from, to }, c) => ({ feature, from, to, slope: slopes[c]! })),
+    optimism,
+  };
 }
 
 /** As `dot`, but it only ever meets one kind of array, which makes it three times as fast. */

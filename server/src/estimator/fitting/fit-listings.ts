@@ -62,7 +62,7 @@ function fitEffects(type: PropertyType, voices: readonly Offer[]): ListingEffect
   );
   const neighbours = neighboursOf(offers);
   const rows = filledFromNeighbours(stated, neighbours, typical);
-  const ramps = fitCurves(
+  const { ramps } = fitCurves(
     factPriors(type, layout.features, stated, (factor) => layout.fitted.includes(factor)),
     rows,
     Float64Array.from(offers, logPricePerM2),

@@ -100,7 +100,7 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     traits: Traits[],
     doubts: Float64Array,
     width: number,
-  ): { ramps: Ramp[]; residuals: Float64Array; errors: Float64Array } => {
+  ): { ramps: Ramp[]; optimism: number; residuals: Float64Array; errors: Float64Array } => {
     const contrasts = contrastsOf(rows.length, width, (i) => {
       const neighbours = mostAlike(likeness, traits, i, width);
       const { weights, variance } = weigher(
@@ -110,9 +110,9 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
       )(neighbours.map((j) => doubts[j]!));
       return { neighbours, weights, variance };
     });
-    const ramps = fitCurves(priors, rows, prices, contrasts);
+    const { ramps, optimism } = fitCurves(priors, rows, prices, contrasts);
     const residuals = prices.map((price, i) => price - sum(curveEffects(ramps, rows[i]!)));
-    return { ramps, residuals, errors: differences(contrasts, residuals) };
+    return { ramps, optimism, residuals, errors: differences(contrasts, residuals) };
   };
 
   // A rough fit first, to tell which sales are alike and which prices are doubtful.
@@ -136,7 +136,7 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     };
   });
 
-  const { ramps, residuals, errors } = fitWith(likeness, traits, doubts, NEIGHBOURS);
+  const { ramps, optimism, residuals, errors } = fitWith(likeness, traits, doubts, NEIGHBOURS);
   const scale = scaleOf(errors);
   return {
     ...layout,
@@ -151,6 +151,6 @@ export function fitRegister(type: PropertyType, sales: readonly Sale[]): Registe
     trend: trendOf(ramps, rows),
     likeness,
     scale,
-    reach: Math.max(LEAST_REACH, quantile(errors.map(Math.abs), RANGE_SHARE) / scale),
+    reach: optimism * Math.max(LEAST_REACH, quantile(errors.map(Math.abs), RANGE_SHARE) / scale),
   };
 }
