@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { ApiError, InputError } from '#platform';
 
 import manifest from '../../../package.json';
+import { backtestCommand } from './backtest';
 import { demoCommand } from './demo';
 import { importCommand } from './import';
 import { operatorCommand } from './operator';
@@ -15,6 +16,7 @@ const program = new Command('kvadrat')
   .addCommand(serveCommand)
   .addCommand(demoCommand)
   .addCommand(importCommand)
+  .addCommand(backtestCommand)
   .addCommand(operatorCommand);
 
 try {
