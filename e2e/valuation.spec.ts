@@ -123,10 +123,7 @@ test('a member keeps one valuation however much they type, shares it, saves it a
   await page.goto('/valuation/mine');
   await page.getByRole('link', { name: /Flat · 64\sm²/ }).click();
   await button(page, 'Sell this property').click();
-  const form = postingForm(page);
-  await form.next(2);
-  await form.next(3);
-  await expect(form.field('Area')).toHaveValue('64');
+  await expect(postingForm(page).field('Area')).toHaveValue('64');
 });
 
 test.describe('on real Sarajevo prices', () => {

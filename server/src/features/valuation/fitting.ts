@@ -10,7 +10,6 @@ import { plausibleListings } from '../listings';
 import { placeTree, type PlaceTree } from '../places';
 import { usableSaleBatches } from '../register';
 import type { FromWorker, ToWorker } from './refit.worker';
-import type { LocatedSale } from './survey';
 
 const OFFERS_PER_MESSAGE = 2000;
 
@@ -26,7 +25,7 @@ export async function fitInWorker(ctx: Context, storedModel?: string): Promise<F
 
   async function feed(): Promise<void> {
     const municipalities = new Map<string, string>();
-    for await (const sales of usableSaleBatches(ctx) as AsyncIterable<LocatedSale[]>) {
+    for await (const sales of usableSaleBatches(ctx)) {
       for (const { location_id } of sales) {
         if (!municipalities.has(location_id) && tree.has(location_id))
           municipalities.set(location_id, municipalityOf(tree, location_id).id);

@@ -3,7 +3,8 @@ import { parentPort } from 'node:worker_threads';
 import type { Day } from '@kvadrat/core/local';
 
 import { fitModel, prepareValuer, type Model, type Offer, type ValuerData } from '../../estimator';
-import { surveyOf, type LocatedSale, type Survey } from './survey';
+import type { LocatedSale } from '../register';
+import { surveyOf, type Survey } from './survey';
 
 interface Order {
   today: Day;

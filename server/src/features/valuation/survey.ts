@@ -1,10 +1,8 @@
 import type { PropertyType } from '@kvadrat/core/catalogue';
 import { monthsAfter, type Day } from '@kvadrat/core/local';
 
-import type { Sale } from '../../estimator';
 import { median } from '../../estimator/maths/statistics';
-
-export type LocatedSale = Sale & { location_id: string };
+import type { LocatedSale } from '../register';
 
 /** What the register holds as a whole. */
 export interface Survey {

@@ -1,4 +1,3 @@
-import { movedBy } from '@kvadrat/core/geo';
 import { daysAfter, sarajevoDay } from '@kvadrat/core/local';
 
 /** A register file of flats within a few hundred metres of `centre`, at about `perM2`. */
@@ -8,11 +7,9 @@ export function salesNear(
   { perM2 = 3000, daysAgo = 5, name = `${centre.lat}-${perM2}` } = {},
 ) {
   const rows = Array.from({ length: count }, (_, index) => {
-    const { lat, lng } = movedBy(
-      centre,
-      Math.sin(index * 2.4) * (60 + 3 * index),
-      Math.cos(index * 2.4) * (60 + 3 * index),
-    );
+    const degrees = 0.0006 + 0.00003 * index;
+    const lat = centre.lat + degrees * Math.sin(index * 2.4);
+    const lng = centre.lng + degrees * Math.cos(index * 2.4);
     const area = 45 + ((index * 7) % 25);
     const price = Math.round(area * perM2 * (1 + 0.03 * Math.sin(index * 1.7)));
     const day = daysAfter(sarajevoDay(new Date()), -daysAgo - index);
