@@ -16,7 +16,7 @@ export interface Surroundings {
   chosenPlaces: Map<string, string>;
 }
 
-const ROWS_PER_COMMIT = 400;
+const ROWS_PER_COMMIT = 250;
 
 function homeOf({ today, places, chosenPlaces }: Surroundings): Home {
   return { today, tree: new PlaceTree(places), chosen: chosenPlaces };
@@ -24,16 +24,29 @@ function homeOf({ today, places, chosenPlaces }: Surroundings): Home {
 
 export async function plannerFor(bytes: Uint8Array, surroundings: Surroundings): Promise<Planner> {
   const home = homeOf(surroundings);
-  return new Planner(readSales(await readSalesTable(bytes, surroundings.chosenColumns), home), home.tree);
+  return new Planner(
+    readSales(await readSalesTable(bytes, surroundings.chosenColumns), home),
+    home.tree,
+  );
 }
 
-function* batchesOf({ sales, exclusions }: Plan): Generator<RowBatch & { share: number }, undefined> {
+function* batchesOf({
+  sales,
+  exclusions,
+}: Plan): Generator<RowBatch & { share: number }, undefined> {
   let sent = 0;
-  for (const [table, rows] of [['registry_sales', sales], ['registry_exclusions', exclusions]] as const) {
+  for (const [table, rows] of [
+    ['registry_sales', sales],
+    ['registry_exclusions', exclusions],
+  ] as const) {
     for (let start = 0; start < rows.length; start += ROWS_PER_COMMIT) {
       const batch = rows.slice(start, start + ROWS_PER_COMMIT);
       sent += batch.length;
-      yield { table, json: JSON.stringify(batch), share: sent / (sales.length + exclusions.length) };
+      yield {
+        table,
+        json: JSON.stringify(batch),
+        share: sent / (sales.length + exclusions.length),
+      };
     }
   }
 }
@@ -43,8 +56,16 @@ export class SalesFile {
   private planner?: Planner;
   private batches?: ReturnType<typeof batchesOf>;
 
-  async preview(bytes: Uint8Array, surroundings: Surroundings, language: Language): Promise<ImportPreview> {
-    return previewOf(await readSalesTable(bytes, surroundings.chosenColumns), homeOf(surroundings), language);
+  async preview(
+    bytes: Uint8Array,
+    surroundings: Surroundings,
+    language: Language,
+  ): Promise<ImportPreview> {
+    return previewOf(
+      await readSalesTable(bytes, surroundings.chosenColumns),
+      homeOf(surroundings),
+      language,
+    );
   }
 
   async read(bytes: Uint8Array, surroundings: Surroundings): Promise<void> {
