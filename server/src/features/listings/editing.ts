@@ -5,6 +5,7 @@ import { conflict, invalidField, type Context } from '#platform';
 import { publicUrl } from '../media';
 import { contentOf } from './content';
 import { pinOf } from './public-point';
+import { lockOwnRow } from './rows';
 import { updateRow } from './saving';
 import { ARCHIVED, RELISTED } from './statuses';
 import type { ListingRow } from './tables';
@@ -52,4 +53,14 @@ export async function editListing(
     ...(await contentOf(ctx, row.owner_id, fieldsAfter(row, changes), row)),
     ...(status && { active: RELISTED, archived: ARCHIVED }[status]),
   });
+}
+
+/** An owner's change of price, made from another feature. Call in a transaction. */
+export async function changePrice(
+  ctx: Context,
+  ownerId: string,
+  id: string,
+  price_bam: number,
+): Promise<void> {
+  await editListing(ctx, await lockOwnRow(ctx, ownerId, id), { price_bam });
 }

@@ -6,6 +6,7 @@ import { addSampleListings } from './sample';
 import { migrations } from './tables';
 import { forgetVisitors } from './views';
 
+export { changePrice } from './editing';
 export { listingPublished, listingSold, listingWithdrawn, type ListingEvent } from './events';
 export { PAGE_SIZE, pastCursor } from './newest-first';
 export { plausibleListings, type PlausibleListing } from './plausible';

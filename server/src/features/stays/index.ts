@@ -1,3 +1,14 @@
 import type { Feature } from '#platform';
 
-export const stays: Feature = { name: 'stays' };
+import { declineOnWithdrawal, expireRequests } from './lapsing';
+import { routes } from './routes';
+import { addSamplePriceLists } from './sample';
+import { migrations } from './tables';
+
+export const stays: Feature = {
+  name: 'stays',
+  migrations,
+  routes,
+  jobs: [expireRequests, declineOnWithdrawal],
+  sample: addSamplePriceLists,
+};
