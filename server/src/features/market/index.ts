@@ -1,3 +1,23 @@
-import type { Feature } from '#platform';
+import { scheduled, type Feature } from '#platform';
 
-export const market: Feature = { name: 'market' };
+import { afterRegisterChange } from '../register';
+import { addSampleRates, importRatesFile } from './rates';
+import { refreshStats } from './refreshing';
+import { routes } from './routes';
+import { migrations } from './tables';
+
+export { importRatesFile } from './rates';
+
+afterRegisterChange(refreshStats);
+
+export const market: Feature = {
+  name: 'market',
+  migrations,
+  routes,
+  jobs: [scheduled('refresh-market', '10 4 * * *', refreshStats)],
+  tasks: [importRatesFile],
+  async sample(ctx) {
+    await addSampleRates(ctx);
+    await refreshStats(ctx);
+  },
+};

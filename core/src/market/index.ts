@@ -1,0 +1,2 @@
+export * from './loans';
+export * from './prices';
