@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures';
+import { postingForm } from './support/posting';
 
 async function signInThroughForm(page, code = '000000') {
   await page.getByLabel('E-mail address').fill(`${crypto.randomUUID()}@example.com`);
@@ -38,6 +39,25 @@ test('signing out ends the token and leaves nothing of the account', async ({ pa
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp(`${member.user.id}|${member.token}`));
+});
+
+test('signing out asks first when a draft has not reached the server', async ({
+  page,
+  member,
+  server,
+}) => {
+  await page.route('**/api/drafts/*', (route) => route.abort());
+  await page.goto('/post');
+  await postingForm(page).describe();
+  await page.goto('/profile');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Stay signed in' }).click();
+
+  await page.unroute('**/api/drafts/*');
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  const again = await server.signIn(member.user.email);
+  expect((await again.get('/drafts')).body.items).toMatchObject([{ area_m2: 55 }]);
 });
 
 test.describe('on a Croatian device', () => {

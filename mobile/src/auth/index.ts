@@ -7,3 +7,4 @@ export {
   sessionToken,
   useUser,
 } from './session';
+export { hasUnsentWork, watchUnsentWork } from './unsentWork';

@@ -22,5 +22,12 @@ export const useStrings = defineStrings('accounts', {
   resend: { bs: 'Pošalji novi kod', en: 'Send a new code' },
   resent: { bs: 'Novi kod je poslan.', en: 'A new code is on its way.' },
   language: { bs: 'Jezik', en: 'Language' },
+  unsentTitle: { bs: 'Nije sve poslano', en: 'Not everything has been sent' },
+  unsent: {
+    bs: 'Neke izmjene ili fotografije postoje samo na ovom uređaju. Odjava ih briše.',
+    en: 'Some changes or photos exist only on this device. Signing out deletes them.',
+  },
+  stay: { bs: 'Odustani od odjave', en: 'Stay signed in' },
+  signOutAnyway: { bs: 'Ipak se odjavi', en: 'Sign out anyway' },
   signOut: { bs: 'Odjavi se', en: 'Sign out' },
 });

@@ -1,11 +1,12 @@
 import type { Language } from '@kvadrat/core/local';
 import type { ReactElement } from 'react';
 
-import { endSession, useUser } from '@/auth';
+import { useUser } from '@/auth';
 import { chooseLanguage, useLanguage } from '@/i18n';
-import { Card, ChoiceChips, Row, RowGroup, showFailure } from '@/ui';
+import { Card, ChoiceChips } from '@/ui';
 
 import { useStrings } from '../strings';
+import { SignOut } from './SignOut';
 
 const LANGUAGE_NAMES: { value: Language; label: string }[] = [
   { value: 'bs', label: 'Bosanski' },
@@ -26,16 +27,7 @@ export function AccountSettings(): ReactElement {
           onChange={chooseLanguage}
         />
       </Card>
-      {user && (
-        <RowGroup>
-          <Row
-            icon="log-out-outline"
-            label={t('signOut')}
-            isDestructive
-            onPress={() => void endSession().catch(showFailure)}
-          />
-        </RowGroup>
-      )}
+      {user && <SignOut />}
     </>
   );
 }

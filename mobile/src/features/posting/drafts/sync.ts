@@ -7,7 +7,7 @@ import {
 } from '@kvadrat/core/listings';
 
 import { call, RequestFailure } from '@/api';
-import { sessionToken } from '@/auth';
+import { sessionToken, watchUnsentWork } from '@/auth';
 
 import { holdsWork, STEPS, type Draft, type DraftPhoto } from './draft';
 import { answersOf, fieldsOf, unsigned } from './fields';
@@ -101,3 +101,13 @@ export async function syncDrafts(): Promise<void> {
     cursor = page.next_cursor ?? undefined;
   } while (cursor);
 }
+
+const isOnlyHere = (draft: Draft): boolean =>
+  !draft.isDiscarded &&
+  holdsWork(draft) &&
+  (draft.edited_at !== draft.synced_at || draft.answers.photos.some(({ url }) => !url));
+
+watchUnsentWork(async () => {
+  await sendChangedDrafts();
+  return allDrafts().some(isOnlyHere);
+});
