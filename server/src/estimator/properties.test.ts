@@ -69,7 +69,7 @@ it.each([12, 30, 100])(
   'with %i sales beats the plain median, and its range holds about six in ten',
   (count) => {
     const random = seededRandom(count);
-    const trials = several(count < 100 ? 25 : 12, () => {
+    const trials = several(25, () => {
       const sales = town(count + 20, { seed: random.whole(1, 1e6), noise: 0.1 });
       const value = valuerOf(sales.slice(20));
       return sales.slice(0, 20).map((each) => {
