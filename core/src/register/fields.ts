@@ -7,7 +7,10 @@ interface SaleField {
   headers: readonly string[];
 }
 
-const field = (bs: string, en: string, headers: string): SaleField => ({ label: { bs, en }, headers: headers.split(', ') });
+const field = (bs: string, en: string, headers: string): SaleField => ({
+  label: { bs, en },
+  headers: headers.split(', '),
+});
 
 // prettier-ignore
 const OWN_FIELDS = {
@@ -32,5 +35,7 @@ const OWN_FIELDS = {
 /** Everything that a column of a sales file can hold. */
 export const SALE_FIELDS: ReadonlyMap<string, SaleField> = new Map<string, SaleField>([
   ...Object.entries(OWN_FIELDS),
-  ...ATTRIBUTES.filter(({ deals }) => deals.includes('sale')).map((each) => [each.key, each] as const),
+  ...ATTRIBUTES.filter(({ deals }) => deals.includes('sale')).map(
+    (each) => [each.key, each] as const,
+  ),
 ]);

@@ -7,14 +7,20 @@ import type { Language, Localized } from '../local';
 const REASON_LABELS = {
   missing_value: { bs: 'Nedostaje podatak', en: 'A value is missing' },
   invalid_value: { bs: 'Neispravan podatak', en: 'A value is not valid' },
-  shifted_cells: { bs: 'Red ima više ćelija nego zaglavlje', en: 'The row has more cells than the header' },
+  shifted_cells: {
+    bs: 'Red ima više ćelija nego zaglavlje',
+    en: 'The row has more cells than the header',
+  },
   future_date: { bs: 'Datum je u budućnosti', en: 'The date is in the future' },
   outside_country: { bs: 'Izvan Bosne i Hercegovine', en: 'Outside Bosnia and Herzegovina' },
   unknown_place: { bs: 'Mjesto nije prepoznato', en: 'The place is not recognised' },
   part_share: { bs: 'Prodan je samo udio', en: 'Only a share was sold' },
   token_price: { bs: 'Simbolična cijena', en: 'A token price' },
   duplicate: { bs: 'Duplikat druge prodaje', en: 'A duplicate of another sale' },
-  repeated_price: { bs: 'Ista cijena na više dijelova jednog ugovora', en: 'One price repeated on the parts of a deal' },
+  repeated_price: {
+    bs: 'Ista cijena na više dijelova jednog ugovora',
+    en: 'One price repeated on the parts of a deal',
+  },
   far_from_neighbours: { bs: 'Cijena daleko od susjednih', en: "A price far from its neighbours'" },
 } satisfies Record<string, Localized>;
 export type ExclusionReason = keyof typeof REASON_LABELS;
@@ -32,7 +38,12 @@ export function explainExclusion({ reason, header }: Exclusion, language: Langua
   return REASON_LABELS[reason][language] + (header ? `: ${header}` : '');
 }
 
-export const saleFigures = z.object({ type: propertyType, sale_date: day, area_m2: z.number(), price_bam: z.number() });
+export const saleFigures = z.object({
+  type: propertyType,
+  sale_date: day,
+  area_m2: z.number(),
+  price_bam: z.number(),
+});
 export type SaleFigures = z.infer<typeof saleFigures>;
 
 /** With `sale`, the row was stored and can be overruled. */
@@ -73,7 +84,9 @@ export type ImportSummary = z.infer<typeof importSummary>;
 
 export const importPreview = z.object({
   row_count: z.number(),
-  columns: z.array(z.object({ header: z.string(), field: z.string().nullable(), example: z.string() })),
+  columns: z.array(
+    z.object({ header: z.string(), field: z.string().nullable(), example: z.string() }),
+  ),
   /** Why the file cannot be imported with these columns. */
   problem: z.string().nullable(),
   sales: z.array(saleFigures.extend({ row: z.number(), is_approximate: z.boolean() })),

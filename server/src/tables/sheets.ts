@@ -1,4 +1,5 @@
 import { formatNumber } from '@kvadrat/core/local';
+import { unzipSync } from 'fflate';
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
@@ -6,6 +7,7 @@ import readWorkbook from 'read-excel-file/node';
 import { TableError, type Cell } from './table';
 
 export const MOST_ROWS = 1_100_000;
+const MOST_UNZIPPED_MB = 500;
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1250', 'windows-1251'];
 const SEPARATORS = [';', '\t', ',', '|'];
 const ROWS_TO_SAMPLE = 60;
@@ -37,9 +39,29 @@ function toCell(value: unknown): Cell {
   return String(value ?? '').trim();
 }
 
+/** Adds up the sizes in the workbook's index, without unpacking anything. */
+function unzippedSize(bytes: Uint8Array): number {
+  let size = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
+
+async function openWorkbook(bytes: Uint8Array): ReturnType<typeof readWorkbook> {
+  if (unzippedSize(bytes) <= MOST_UNZIPPED_MB * 2 ** 20) return readWorkbook(Buffer.from(bytes));
+  throw new TableError({
+    bs: `Raspakovana, ova radna knjiga ima više od ${MOST_UNZIPPED_MB} MB. Podijelite je ili je sačuvajte kao CSV.`,
+    en: `Unpacked, this workbook is over ${MOST_UNZIPPED_MB} MB. Split it, or save it as CSV.`,
+  });
+}
+
 async function workbookSheets(bytes: Uint8Array): Promise<Cell[][][]> {
-  const sheets = await readWorkbook(Buffer.from(bytes)).catch(() => {
-    throw new TableError(NOT_A_TABLE);
+  const sheets = await openWorkbook(bytes).catch((error: unknown) => {
+    throw error instanceof TableError ? error : new TableError(NOT_A_TABLE);
   });
   checkLength(sheets.reduce((rows, { data }) => rows + data.length, 0));
   return sheets.map(({ data }) => data.map((row) => row.map(toCell)));
@@ -48,7 +70,9 @@ async function workbookSheets(bytes: Uint8Array): Promise<Cell[][][]> {
 /** Decimal commas mislead a count of separators, so the one that best reveals a header wins. */
 function textSheet(bytes: Uint8Array, fit: (rows: Cell[][]) => number): Cell[][] {
   checkLength(countLines(bytes));
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  // The detector reads only the start of what it is given, and plain ASCII tells it nothing.
+  const telling = bytes.subarray(Math.max(0, bytes.findIndex((byte) => byte > 127) - 1000) & ~1);
+  const { encoding } = detect(telling, { detectEncodings: ENCODINGS });
   const text = new TextDecoder(encoding?.replace(/-sig$|-(?=[lb]e$)/i, '') ?? 'utf-8')
     .decode(bytes)
     .replace(/\r\n?/g, '\n');

@@ -7,4 +7,4 @@ const FOLDER =
   process.env.REFERENCE_DATA ?? fileURLToPath(new URL('../../../../shared/data', import.meta.url));
 
 export const HAS_REFERENCE = existsSync(FOLDER);
-export const referencePath = (path) => join(FOLDER, path);
+export const referencePath = (path: string): string => join(FOLDER, path);

@@ -7,12 +7,20 @@ import { decodeCursor, type Api } from '#platform';
 import { headerKey } from '../../tables';
 import { placeTree } from '../places';
 import { openImport, runImport } from './importing';
-import { allExclusions, exclusionsPage, findImport, importsPage, reportCsv, summarise } from './reports';
+import {
+  allExclusions,
+  exclusionsPage,
+  findImport,
+  importsPage,
+  reportCsv,
+  summarise,
+} from './reports';
 import { overrule, undoImport } from './revising';
 import { inThread, surroundingsOf } from './thread';
 
 const DONE = { ok: true } as const;
-const numberIn = (cursor?: string): number | undefined => decodeCursor(cursor, z.tuple([z.int32()]))?.[0];
+const numberIn = (cursor?: string): number | undefined =>
+  decodeCursor(cursor, z.tuple([z.int32()]))?.[0];
 
 export function routes(api: Api): void {
   api.handle(contract.previewRegisterImport, ({ ctx, upload, language }) =>
@@ -20,13 +28,21 @@ export function routes(api: Api): void {
   );
 
   api.handle(contract.mapRegisterColumn, async ({ ctx, body: { header, field } }) => {
-    await ctx.db.insertInto('registry_columns').values({ header: headerKey(header), field }).onConflict((clash) => clash.column('header').doUpdateSet({ field })).execute();
+    await ctx.db
+      .insertInto('registry_columns')
+      .values({ header: headerKey(header), field })
+      .onConflict((clash) => clash.column('header').doUpdateSet({ field }))
+      .execute();
     return DONE;
   });
 
   api.handle(contract.mapRegisterPlace, async ({ ctx, body }) => {
     const { id: location_id } = (await placeTree.read(ctx)).get(body.location_id);
-    await ctx.db.insertInto('registry_places').values({ name: fold(body.name), location_id }).onConflict((clash) => clash.column('name').doUpdateSet({ location_id })).execute();
+    await ctx.db
+      .insertInto('registry_places')
+      .values({ name: fold(body.name), location_id })
+      .onConflict((clash) => clash.column('name').doUpdateSet({ location_id }))
+      .execute();
     return DONE;
   });
 
@@ -38,20 +54,29 @@ export function routes(api: Api): void {
       number = opened.number;
       return { id: opened.id };
     });
-    if (number) runImport(ctx, number, upload.bytes).catch((err: unknown) => ctx.log.warn({ err }, 'an import was cut off'));
+    if (number)
+      runImport(ctx, number, upload.bytes).catch((err: unknown) =>
+        ctx.log.warn({ err }, 'an import was cut off'),
+      );
     return reply;
   });
 
-  api.handle(contract.listRegisterImports, ({ ctx, query, language }) => importsPage(ctx, language, numberIn(query.cursor)));
+  api.handle(contract.listRegisterImports, ({ ctx, query, language }) =>
+    importsPage(ctx, language, numberIn(query.cursor)),
+  );
 
   api.handle(contract.getRegisterImport, async ({ ctx, params, language }) => {
     const found = await findImport(ctx, params.id);
     return { ...summarise(found, language), excluded: await allExclusions(ctx, found) };
   });
 
-  api.handle(contract.getRegisterImportSummary, async ({ ctx, params, language }) => summarise(await findImport(ctx, params.id), language));
+  api.handle(contract.getRegisterImportSummary, async ({ ctx, params, language }) =>
+    summarise(await findImport(ctx, params.id), language),
+  );
 
-  api.handle(contract.listRegisterExclusions, async ({ ctx, params, query }) => exclusionsPage(ctx, await findImport(ctx, params.id), numberIn(query.cursor)));
+  api.handle(contract.listRegisterExclusions, async ({ ctx, params, query }) =>
+    exclusionsPage(ctx, await findImport(ctx, params.id), numberIn(query.cursor)),
+  );
 
   api.handle(contract.downloadRegisterReport, async ({ ctx, params, language }) => ({
     bytes: reportCsv(await allExclusions(ctx, await findImport(ctx, params.id)), language),

@@ -26,9 +26,16 @@ export async function addSampleSales(ctx: Context): Promise<void> {
         const { area_m2, facts, value } = sampleProperty(random, market, type);
         const daysAgo = random.whole(2, 700);
         const source_ref = `PRIMJER-${sales.length + 1}`;
- const spot = movedBy(market.place, random.normal() * 220, random.normal() * 220);
- sales.push({
- id: randomUUID(), source_ref, identity: source_ref, part: 0, content: source_ref, exclusion: null, is_overruled: false, location_id: tree.at(spot).id,
+        const spot = movedBy(market.place, random.normal() * 220, random.normal() * 220);
+        sales.push({
+          id: randomUUID(),
+          source_ref,
+          identity: source_ref,
+          part: 0,
+          content: source_ref,
+          exclusion: null,
+          is_overruled: false,
+          location_id: tree.at(spot).id,
           type,
           ...spot,
           area_m2,
@@ -41,8 +48,18 @@ export async function addSampleSales(ctx: Context): Promise<void> {
       }
     }
   }
-  const counts = { imported: sales.length, corrected: 0, unchanged: 0, excluded_count: 0, unread: [] };
-  const { number } = await ctx.db.insertInto('registry_imports').values({ file_name: 'Primjer (sample)', status: 'done', is_applied: true, counts }).returning('number').executeTakeFirstOrThrow();
+  const counts = {
+    imported: sales.length,
+    corrected: 0,
+    unchanged: 0,
+    excluded_count: 0,
+    unread: [],
+  };
+  const { number } = await ctx.db
+    .insertInto('registry_imports')
+    .values({ file_name: 'Primjer (sample)', status: 'done', is_applied: true, counts })
+    .returning('number')
+    .executeTakeFirstOrThrow();
   await stage(ctx, number, { table: 'registry_sales', json: JSON.stringify(sales) });
   await emit(ctx, registerChanged, {});
 }

@@ -1,5 +1,10 @@
 import type { Localized } from '@kvadrat/core/local';
-import type { Exclusion, ExclusionReason, ImportCounts, ImportSummary } from '@kvadrat/core/register';
+import type {
+  Exclusion,
+  ExclusionReason,
+  ImportCounts,
+  ImportSummary,
+} from '@kvadrat/core/register';
 import type { Generated } from 'kysely';
 
 import { statements } from '#platform';
@@ -53,7 +58,8 @@ declare module '#platform' {
 }
 
 // "is true" and "offset 0" keep both tests as cheap filters, whatever the planner knows of the tables.
-const APPLIED = '(import_number = any (array(select number from registry_imports where is_applied))) is true';
+const APPLIED =
+  '(import_number = any (array(select number from registry_imports where is_applied))) is true';
 
 export const migrations = [
   statements(

@@ -6,19 +6,26 @@ import { invalidField, startWorker, type Context } from '#platform';
 
 import type { SalesFile, Surroundings } from './sales-file';
 
-type Ask = <Step extends keyof SalesFile>(step: Step, ...args: Parameters<SalesFile[Step]>) => Promise<Awaited<ReturnType<SalesFile[Step]>>>;
+type Ask = <Step extends keyof SalesFile>(
+  step: Step,
+  ...args: Parameters<SalesFile[Step]>
+) => Promise<Awaited<ReturnType<SalesFile[Step]>>>;
 
 const MOST_HEAP_MB = 4096;
 
 /** Gives `work` a `SalesFile` in a thread of its own, so that no file holds up requests. */
 export async function inThread<Result>(work: (ask: Ask) => Promise<Result>): Promise<Result> {
-  const worker = startWorker('sales-file', { resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB } });
+  const worker = startWorker('sales-file', {
+    resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB },
+  });
   const crashed = new AbortController();
   worker.on('error', (error) => crashed.abort(error));
   try {
     return await work(async (step, ...args) => {
       worker.postMessage({ step, args });
-      const [{ result, refusal }] = (await once(worker, 'message', { signal: crashed.signal })) as [{ result: never; refusal?: Localized }];
+      const [{ result, refusal }] = (await once(worker, 'message', { signal: crashed.signal })) as [
+        { result: never; refusal?: Localized },
+      ];
       if (refusal) throw invalidField('file', refusal, 'unreadable_file');
       return result;
     });

@@ -5,6 +5,7 @@ import type { Language } from '@kvadrat/core/local';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
+import type {} from '@fastify/multipart';
 import { ApiError, invalidField, notFound } from '../errors';
 import { tooLarge } from './failures';
 import type { Upload } from './request';

@@ -1,4 +1,11 @@
-import { ATTRIBUTES_BY_KEY, factSchema, type Attribute, type Facts, type FactValue, type PropertyType } from '@kvadrat/core/catalogue';
+import {
+  ATTRIBUTES_BY_KEY,
+  factSchema,
+  type Attribute,
+  type Facts,
+  type FactValue,
+  type PropertyType,
+} from '@kvadrat/core/catalogue';
 import { fold, type Localized } from '@kvadrat/core/local';
 import type { ImportCounts } from '@kvadrat/core/register';
 
@@ -9,37 +16,72 @@ const NO = /^(0|0 0+|ne|n|nema|no|false|f|netacno)$/;
 
 /** Words that say more, or other, than their column's own fact. */
 const IDIOMS: Record<string, Record<string, Facts>> = {
-  floor: { 'visoko prizemlje': { floor: 0, raised_ground: true }, vp: { floor: 0, raised_ground: true }, vpr: { floor: 0, raised_ground: true }, p: { floor: 0 }, pr: { floor: 0 }, ground: { floor: 0 }, potkrovlje: { attic: true }, attic: { attic: true } },
+  floor: {
+    'visoko prizemlje': { floor: 0, raised_ground: true },
+    vp: { floor: 0, raised_ground: true },
+    vpr: { floor: 0, raised_ground: true },
+    p: { floor: 0 },
+    pr: { floor: 0 },
+    ground: { floor: 0 },
+    potkrovlje: { attic: true },
+    attic: { attic: true },
+  },
   rooms: { cetvorosoban: { rooms: 4 } },
-  condition: { novogradnja: { condition: 5, new_build: true }, 'u izgradnji': { under_construction: true }, dobro: { condition: 3 } },
-  furnished: { namjesten: { furnished: true }, polunamjesten: { furnished: true }, nenamjesten: { furnished: false } },
-  heating: { centralno: { heating: 'district' }, gradsko: { heating: 'district' }, daljinsko: { heating: 'district' }, kotlovnica: { heating: 'boiler_room' } },
+  condition: {
+    novogradnja: { condition: 5, new_build: true },
+    'u izgradnji': { under_construction: true },
+    dobro: { condition: 3 },
+  },
+  furnished: {
+    namjesten: { furnished: true },
+    polunamjesten: { furnished: true },
+    nenamjesten: { furnished: false },
+  },
+  heating: {
+    centralno: { heating: 'district' },
+    gradsko: { heating: 'district' },
+    daljinsko: { heating: 'district' },
+    kotlovnica: { heating: 'boiler_room' },
+  },
 };
 const ROMAN = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(' ');
 const COUNTED_NOUN = /\s*(sprat|kat|спрат|sob[ae]|соб[ае]|rooms?)$/i;
 
 function vocabularyOf(attribute: Attribute): Map<string, Facts> {
   const { key } = attribute;
-  const worded: ReadonlyMap<FactValue, Localized> | undefined = attribute.kind === 'choice' ? attribute.options : attribute.kind === 'number' ? attribute.words : undefined;
+  const worded: ReadonlyMap<FactValue, Localized> | undefined =
+    attribute.kind === 'choice'
+      ? attribute.options
+      : attribute.kind === 'number'
+        ? attribute.words
+        : undefined;
   const words = new Map(Object.entries(IDIOMS[key] ?? {}));
   for (const [value, { bs, en }] of worded ?? []) {
-    for (const word of typeof value === 'string' ? [value, bs, en] : [bs, en]) words.set(fold(word), { [key]: value });
+    for (const word of typeof value === 'string' ? [value, bs, en] : [bs, en])
+      words.set(fold(word), { [key]: value });
   }
   if (key === 'floor') ROMAN.forEach((numeral, index) => words.set(numeral, { floor: index + 1 }));
   return words;
 }
 
-function cellReader(attribute: Attribute, column: Column, { rows }: Table): (cell: Cell) => Facts | null {
+function cellReader(
+  attribute: Attribute,
+  column: Column,
+  { rows }: Table,
+): (cell: Cell) => Facts | null {
   const words = vocabularyOf(attribute);
   const schema = factSchema(attribute);
   const isPlausible = (value: number | null): boolean => schema.safeParse(value).success;
   // No plot is as small as "1.250" would make it.
-  const readNumber = numberReader(column, rows, { isPlausible: (value) => isPlausible(value) && (attribute.key !== 'lot_m2' || value >= 10) });
+  const readNumber = numberReader(column, rows, {
+    isPlausible: (value) => isPlausible(value) && (attribute.key !== 'lot_m2' || value >= 10),
+  });
   return (cell) => {
     const word = fold(textOf(cell));
     const meaning = words.get(word);
     if (meaning) return meaning;
-    if (attribute.kind === 'boolean') return YES.test(word) || NO.test(word) ? { [attribute.key]: YES.test(word) } : null;
+    if (attribute.kind === 'boolean')
+      return YES.test(word) || NO.test(word) ? { [attribute.key]: YES.test(word) } : null;
     const value = readNumber(typeof cell === 'string' ? cell.replace(COUNTED_NOUN, '') : cell);
     return value !== null && isPlausible(value) ? { [attribute.key]: value } : null;
   };
@@ -54,7 +96,15 @@ interface FactsReader {
 export function factsReader(table: Table): FactsReader {
   const columns = [...ATTRIBUTES_BY_KEY.values()].flatMap((attribute) => {
     const column = table.columnOf(attribute.key);
-    return column ? { ...column, attribute, read: cellReader(attribute, column, table), seen: new Map<Cell, Facts | null>(), count: 0 } : [];
+    return column
+      ? {
+          ...column,
+          attribute,
+          read: cellReader(attribute, column, table),
+          seen: new Map<Cell, Facts | null>(),
+          count: 0,
+        }
+      : [];
   });
   return {
     read(cells, type) {
@@ -69,6 +119,7 @@ export function factsReader(table: Table): FactsReader {
       }
       return facts;
     },
-    unread: () => columns.filter(({ count }) => count > 0).map(({ header, count }) => ({ header, count })),
+    unread: () =>
+      columns.filter(({ count }) => count > 0).map(({ header, count }) => ({ header, count })),
   };
 }

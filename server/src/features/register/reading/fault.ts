@@ -4,7 +4,10 @@ import { isBlank, TableError, type Cell, type Column } from '../../../tables';
 
 /** Why one row is no sale. */
 export class Fault {
-  constructor(readonly reason: ExclusionReason, readonly header: string | null = null) {}
+  constructor(
+    readonly reason: ExclusionReason,
+    readonly header: string | null = null,
+  ) {}
 }
 
 export function faultIn({ index, header }: Column, cells: Cell[]): Fault {
@@ -12,7 +15,9 @@ export function faultIn({ index, header }: Column, cells: Cell[]): Fault {
 }
 
 export function lacking(...fields: string[]): TableError {
-  const [bs, en] = (['bs', 'en'] as const).map((language) => fields.map((field) => SALE_FIELDS.get(field)?.label[language]).join(' / '));
+  const [bs, en] = (['bs', 'en'] as const).map((language) =>
+    fields.map((field) => SALE_FIELDS.get(field)?.label[language]).join(' / '),
+  );
   return new TableError({
     bs: `Nijedna kolona nije prepoznata kao „${bs}“. Odaberite je ili je tako nazovite.`,
     en: `No column is recognised as "${en}" (${fields.join(' / ')}). Map one to it, or give it that header.`,

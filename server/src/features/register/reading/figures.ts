@@ -2,7 +2,15 @@ import type { PropertyType } from '@kvadrat/core/catalogue';
 import { fold, KM_PER_EURO } from '@kvadrat/core/local';
 import type { SaleFigures } from '@kvadrat/core/register';
 
-import { dayReader, isBlank, numberReader, textOf, type Cell, type Column, type Table } from '../../../tables';
+import {
+  dayReader,
+  isBlank,
+  numberReader,
+  textOf,
+  type Cell,
+  type Column,
+  type Table,
+} from '../../../tables';
 import { Fault, faultIn, lacking } from './fault';
 
 const TYPE_WORDS: [PropertyType, RegExp][] = [
@@ -27,13 +35,21 @@ function required(table: Table, field: string): Column {
   return column;
 }
 
-function areaReader(column: Column, { rows }: Table): (cells: Cell[], isLand: boolean) => number | Fault {
+function areaReader(
+  column: Column,
+  { rows }: Table,
+): (cells: Cell[], isLand: boolean) => number | Fault {
   const unit = M2_PER_UNIT[fold(column.header).split(' ').at(-1) ?? ''] ?? 1;
-  const upTo = (most: number): ReturnType<typeof numberReader> => numberReader(column, rows, { isPlausible: (value) => value * unit >= 10 && value * unit <= most });
+  const upTo = (most: number): ReturnType<typeof numberReader> =>
+    numberReader(column, rows, {
+      isPlausible: (value) => value * unit >= 10 && value * unit <= most,
+    });
   const [readLand, readBuilt] = [upTo(MOST_LAND_M2), upTo(USUAL_MOST_BUILT_M2)];
   return (cells, isLand) => {
     const m2 = ((isLand ? readLand : readBuilt)(cells[column.index]) ?? 0) * unit;
-    return m2 >= 1 && m2 <= (isLand ? MOST_LAND_M2 : MOST_BUILT_M2) ? Math.round(m2 * 100) / 100 : faultIn(column, cells);
+    return m2 >= 1 && m2 <= (isLand ? MOST_LAND_M2 : MOST_BUILT_M2)
+      ? Math.round(m2 * 100) / 100
+      : faultIn(column, cells);
   };
 }
 
@@ -42,7 +58,9 @@ function sizeReader(table: Table): (cells: Cell[], type: PropertyType) => number
   const plot = table.columnOf('lot_m2');
   const building = table.columnOf('area_m2');
   if (!plot && !building) throw lacking('area_m2');
-  const [readPlot, readBuilding] = [plot, building].map((column) => column && areaReader(column, table));
+  const [readPlot, readBuilding] = [plot, building].map(
+    (column) => column && areaReader(column, table),
+  );
   return (cells, type) => {
     const isLand = type === 'land';
     const read = isLand && plot && !isBlank(cells[plot.index]) ? readPlot : readBuilding;
@@ -57,10 +75,15 @@ function priceReader(table: Table): (cells: Cell[]) => number | Fault {
   return (cells) => {
     const cell = cells[column.index];
     const named = currency && !isBlank(cells[currency.index]) ? textOf(cells[currency.index]) : '';
-    if (currency && named && !EUROS.test(named) && !MARKS.test(named)) return faultIn(currency, cells);
-    const stated = [textOf(cell), named, column.header].find((text) => EUROS.test(text) || MARKS.test(text));
+    if (currency && named && !EUROS.test(named) && !MARKS.test(named))
+      return faultIn(currency, cells);
+    const stated = [textOf(cell), named, column.header].find(
+      (text) => EUROS.test(text) || MARKS.test(text),
+    );
     const price = (read(cell) ?? 0) * (EUROS.test(stated ?? '') ? KM_PER_EURO : 1);
-    return price > 0 && price <= MOST_PRICE ? Math.max(1, Math.round(price)) : faultIn(column, cells);
+    return price > 0 && price <= MOST_PRICE
+      ? Math.max(1, Math.round(price))
+      : faultIn(column, cells);
   };
 }
 
@@ -68,11 +91,16 @@ function priceReader(table: Table): (cells: Cell[]) => number | Fault {
 export function figuresReader(table: Table): (cells: Cell[]) => SaleFigures | Fault {
   const typeColumn = required(table, 'type');
   const dateColumn = required(table, 'sale_date');
-  const [readDay, readSize, readPrice] = [dayReader(dateColumn, table.rows), sizeReader(table), priceReader(table)];
+  const [readDay, readSize, readPrice] = [
+    dayReader(dateColumn, table.rows),
+    sizeReader(table),
+    priceReader(table),
+  ];
   const types = new Map<string, PropertyType | undefined>();
   return (cells) => {
     const word = textOf(cells[typeColumn.index]);
-    if (!types.has(word)) types.set(word, TYPE_WORDS.find(([, words]) => words.test(fold(word)))?.[0]);
+    if (!types.has(word))
+      types.set(word, TYPE_WORDS.find(([, words]) => words.test(fold(word)))?.[0]);
     const type = types.get(word);
     if (!type) return faultIn(typeColumn, cells);
     const sale_date = readDay(cells[dateColumn.index]);
@@ -87,5 +115,10 @@ export function figuresReader(table: Table): (cells: Cell[]) => SaleFigures | Fa
 /** Whether only a part was sold: "1/2", "50%", "0,5". A spreadsheet turns "1/2" into a date, and "1/1" into 1 January. */
 export function isPartShare(cell: Cell | undefined): boolean {
   const share = textOf(cell).replace(/\s/g, '');
-  return !isBlank(cell) && !/^((\d+)[/:]\2|(1|100)([.,]0+)?|100([.,]0+)?%|\d{4}-01-01|cijel.*|cel.*|whole|full)$/i.test(share);
+  return (
+    !isBlank(cell) &&
+    !/^((\d+)[/:]\2|(1|100)([.,]0+)?|100([.,]0+)?%|\d{4}-01-01|cijel.*|cel.*|whole|full)$/i.test(
+      share,
+    )
+  );
 }

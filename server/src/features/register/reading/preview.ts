@@ -16,7 +16,10 @@ export function previewOf(table: Table, home: Home, language: Language): ImportP
       .map(({ index, header, field }) => ({
         header: header.slice(0, 200),
         field,
-        example: textOf(firstRows.find(({ cells }) => !isBlank(cells[index]))?.cells[index]).slice(0, 60),
+        example: textOf(firstRows.find(({ cells }) => !isBlank(cells[index]))?.cells[index]).slice(
+          0,
+          60,
+        ),
       })),
   };
   try {
@@ -27,10 +30,20 @@ export function previewOf(table: Table, home: Home, language: Language): ImportP
       sales: sales.slice(0, SALES_SHOWN),
       faulty_count: faults.length,
       unread,
-      unknown_places: [...unknownPlaces].sort((a, b) => b[1] - a[1]).slice(0, PLACES_SHOWN).map(([name, count]) => ({ name, count })),
+      unknown_places: [...unknownPlaces]
+        .sort((a, b) => b[1] - a[1])
+        .slice(0, PLACES_SHOWN)
+        .map(([name, count]) => ({ name, count })),
     };
   } catch (error) {
     if (!(error instanceof TableError)) throw error;
-    return { ...layout, problem: error.text[language], sales: [], faulty_count: 0, unread: [], unknown_places: [] };
+    return {
+      ...layout,
+      problem: error.text[language],
+      sales: [],
+      faulty_count: 0,
+      unread: [],
+      unknown_places: [],
+    };
   }
 }
