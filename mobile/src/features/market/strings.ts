@@ -41,8 +41,8 @@ export const useStrings = defineStrings('market', {
   },
   noIndex: { bs: 'Premalo prodaja za indeks cijena', en: 'Too few sales for a price index' },
   indexBasis: {
-    bs: '{{basis}}; godinu ranije {{earlier}}',
-    en: '{{basis}}; {{earlier}} a year earlier',
+    bs: '{{basis}} (godinu ranije {{earlier}})',
+    en: '{{basis}} ({{earlier}} a year earlier)',
   },
   trend: { bs: 'Posljednjih 12 mjeseci', en: 'The last 12 months' },
   trendChart: { bs: 'Prosječna cijena u KM po m²', en: 'Average price in KM per m²' },
