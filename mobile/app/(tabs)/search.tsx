@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '@/features/search';
+export { SearchTab as default } from '@/features/home';

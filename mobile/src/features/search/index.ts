@@ -1,1 +1,2 @@
 export { SearchScreen } from './components/SearchScreen';
+export { useFilterSummary } from './useFilterSummary';

@@ -1,36 +1,70 @@
-import { fold } from '@kvadrat/core/local';
-import { searchListings } from '@kvadrat/core/search';
+import { sarajevoDay } from '@kvadrat/core/local';
+import { syncMenuUsage } from '@kvadrat/core/menu';
+import { searchListings, searchMap, searchSoldPrices, type SoldPrice } from '@kvadrat/core/search';
 import { sql } from 'kysely';
 
-import { pageFrom, type Api } from '#platform';
+import { wholeList, type Api } from '#platform';
 
-import { PAGE_SIZE, pastCursor, toListing } from '../listings';
+import { toListing } from '../listings';
 import { placeTree } from '../places';
+import { clustersOf } from './clusters';
+import { matching } from './conditions';
+import { recordMenuUsage } from './menu-usage';
+import { pageOfMatches } from './paging';
+import { ACHIEVED, ACTIVE, SOLD } from './sources';
+
+interface SoldRow extends Omit<SoldPrice, 'place' | 'price_bam' | 'sale_date'> {
+  location_id: string;
+  price: number;
+  dated_at: string;
+}
 
 export function routes(api: Api): void {
-  api.handle(searchListings, async ({ ctx, query }) => {
+  api.handle(searchListings, async ({ ctx, query: { cursor, ...filters } }) => {
     const tree = await placeTree.read(ctx);
-    let matches = ctx.db.selectFrom('listings').where('status', '=', 'active');
-    if (query.deal) matches = matches.where('deal', '=', query.deal);
-    if (query.type) matches = matches.where('type', '=', query.type);
-    if (query.location_id)
-      matches = matches.where('location_id', 'in', tree.idsWithin(query.location_id));
-    for (const word of fold(query.q ?? '').match(/\S+/g) ?? []) {
-      matches = matches.where('search_text', 'like', `%${word}%`);
-    }
-
-    const rows = await matches
-      .where(pastCursor(query.cursor, 'created_at'))
+    const matches = matching(filters.status === 'sold' ? SOLD : ACTIVE, filters, tree);
+    const page = await pageOfMatches(ctx, ['id'], matches, { sort: filters.sort, cursor });
+    const ids = page.items.map(({ id }) => id);
+    const rows = await ctx.db
+      .selectFrom('listings')
       .selectAll()
-      .orderBy('created_at', 'desc')
-      .orderBy('id', 'desc')
-      .limit(PAGE_SIZE + 1)
+      .where(sql<boolean>`id = any (${ids}::uuid[])`)
       .execute();
-    const { total } = await matches
-      .select(sql<number>`count(*)`.as('total'))
-      .executeTakeFirstOrThrow();
-
-    const listings = rows.map((row) => toListing(row, tree));
-    return { ...pageFrom(listings, PAGE_SIZE, (last) => [last.created_at, last.id]), total };
+    const items = rows
+      .filter(({ status }) => status !== 'archived')
+      .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+      .map((row) => toListing(row, tree));
+    return { ...page, items };
   });
+
+  api.handle(searchSoldPrices, async ({ ctx, query: { cursor, ...filters } }) => {
+    const tree = await placeTree.read(ctx);
+    const page = await pageOfMatches<SoldRow>(
+      ctx,
+      ['id', 'source', 'type', 'location_id', 'area_m2', 'price', 'dated_at', 'is_sample'],
+      matching(ACHIEVED, filters, tree),
+      { sort: filters.sort, cursor },
+    );
+    const items = page.items.map((row) => ({
+      id: row.id,
+      source: row.source,
+      type: row.type,
+      place: tree.get(row.location_id),
+      area_m2: row.area_m2,
+      price_bam: row.price,
+      sale_date: sarajevoDay(row.dated_at),
+      is_sample: row.is_sample,
+    }));
+    return { ...page, items };
+  });
+
+  api.handle(searchMap, async ({ ctx, query }) => {
+    const source = query.status === 'sold' ? ACHIEVED : ACTIVE;
+    const matches = matching(source, query, await placeTree.read(ctx));
+    return wholeList(await clustersOf(ctx, matches, query.bbox));
+  });
+
+  api.handle(syncMenuUsage, async ({ ctx, viewer, body }) => ({
+    menu_usage: await recordMenuUsage(ctx, viewer.id, body.menu_usage),
+  }));
 }

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CityPriceCards } from '@/features/market';
 import { Row, RowGroup, Screen, ScrollBody, Text } from '@/ui';
 
 import { useStrings } from '../strings';
 import { Masthead } from './Masthead';
+import { Menu } from './Menu';
 import { NewListings } from './NewListings';
 import { SearchCard } from './SearchCard';
 
@@ -34,7 +36,9 @@ export function HomeScreen(): ReactElement {
             onPress={() => router.push('/valuation')}
           />
         </RowGroup>
+        <CityPriceCards />
         <NewListings />
+        <Menu />
       </ScrollBody>
     </Screen>
   );

@@ -1,77 +1,72 @@
-import { DEAL_LABELS, DEALS, PROPERTY_TYPES, TYPE_LABELS } from '@kvadrat/core/catalogue';
-import { searchFilters, searchListings } from '@kvadrat/core/search';
+import type { SearchFilters } from '@kvadrat/core/search';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { usePagedRoute } from '@/api';
-import { ListingCard, ListingCardSkeleton } from '@/features/listings';
-import { useLanguage } from '@/i18n';
-import { Chip, EmptyState, Field, PagedList, Screen, Text } from '@/ui';
+import { Field, IconButton, Screen } from '@/ui';
+import { Segments } from '@/ui/Segments';
 
+import { useUrlFilters } from '../filters';
 import { useStrings } from '../strings';
+import { QuickFilters } from './QuickFilters';
+import { ListingResults, SoldResults } from './Results';
+import { ResultsMap } from './ResultsMap';
 
-const QUICK_FILTERS = [
-  ...DEALS.map((value) => ({ key: 'deal' as const, value, label: DEAL_LABELS[value] })),
-  ...PROPERTY_TYPES.map((value) => ({ key: 'type' as const, value, label: TYPE_LABELS[value] })),
-];
+interface Props {
+  /** Further buttons for the listings that are being searched, such as saving the search. */
+  actions: (filters: SearchFilters) => ReactNode;
+}
 
-const filtersInUrl = searchFilters.strip().catch({});
-
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ actions }: Props): ReactElement {
   const t = useStrings();
-  const language = useLanguage();
-  const filters = filtersInUrl.parse(useLocalSearchParams());
-  const results = usePagedRoute(searchListings, { query: filters });
-  const total = results.data?.pages[0]?.total;
+  const filtering = useUrlFilters();
+  const { filters, onChange } = filtering;
+  const isMap = useLocalSearchParams().view === 'map';
+  const isSold = filters.status === 'sold';
+  const Results = isSold ? SoldResults : ListingResults;
   return (
     <Screen>
-      <View className="gap-3 py-3">
-        <Field
-          key={filters.q}
-          label={t('search')}
-          placeholder={t('search')}
-          hidesLabel
-          icon="search"
-          className="px-4"
-          enterKeyHint="search"
-          maxLength={100}
-          defaultValue={filters.q}
-          onSubmitEditing={({ nativeEvent }) =>
-            router.setParams({ q: nativeEvent.text || undefined })
-          }
-        />
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2 px-4"
-        >
-          {QUICK_FILTERS.map(({ key, value, label }) => (
-            <Chip
-              key={value}
-              role="checkbox"
-              label={label[language]}
-              isSelected={filters[key] === value}
-              onPress={() =>
-                router.setParams({ [key]: filters[key] === value ? undefined : value })
-              }
-            />
-          ))}
-        </ScrollView>
+      <View className="gap-2 py-2">
+        <View className="flex-row items-center gap-1 pl-4 pr-2">
+          <Field
+            key={filters.q}
+            label={t('search')}
+            placeholder={t('search')}
+            hidesLabel
+            icon="search"
+            className="flex-1"
+            enterKeyHint="search"
+            maxLength={100}
+            defaultValue={filters.q}
+            onSubmitEditing={({ nativeEvent }) =>
+              onChange({ q: nativeEvent.text.trim() || undefined })
+            }
+          />
+          {!isSold && actions(filters)}
+        </View>
+        <View className="flex-row items-center gap-1 pl-4 pr-2">
+          <Segments
+            className="flex-1"
+            options={[
+              { value: undefined, label: t('listings') },
+              { value: 'sold' as const, label: t('sold') },
+            ]}
+            value={isSold ? ('sold' as const) : undefined}
+            onChange={(status) => onChange({ status, ...(status && { deal: undefined }) })}
+          />
+          <IconButton
+            icon={isMap ? 'list-outline' : 'map-outline'}
+            label={t(isMap ? 'list' : 'map')}
+            onPress={() => router.setParams({ view: isMap ? undefined : 'map' })}
+          />
+        </View>
+        <QuickFilters {...filtering} />
       </View>
-      <PagedList
-        query={results}
-        header={
-          total ? (
-            <Text variant="label" colour="ink-soft" className="pb-3">
-              {t('found', { count: total })}
-            </Text>
-          ) : undefined
-        }
-        renderItem={(listing) => <ListingCard listing={listing} />}
-        skeleton={<ListingCardSkeleton />}
-        empty={<EmptyState icon="search-outline" title={t('none')} hint={t('noneHint')} />}
-      />
+      {isMap ? (
+        <ResultsMap key={`${filters.location_id} ${filters.bbox}`} filters={filters} />
+      ) : (
+        <Results key={JSON.stringify(filters)} {...filtering} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,2 @@
+export { SavedSearchList } from './components/SavedSearchList';
+export { SaveSearchButton } from './components/SaveSearchButton';
