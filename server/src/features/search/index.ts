@@ -15,6 +15,8 @@ export const search: Feature = {
       `create index listings_by_point on listings (lat, lng) include (deal, type, price_bam) where status = 'active'`,
       `create index listings_by_price on listings (deal, price_bam, id) where status = 'active'`,
       `create index listings_by_facts on listings using gin (attrs jsonb_path_ops) where status = 'active'`,
+      'create extension if not exists pg_trgm',
+      `create index listings_by_text on listings using gin (search_text gin_trgm_ops) where status = 'active'`,
       `create index listings_sold on listings (sold_at desc, id desc) where status = 'sold'`,
     ),
   ],

@@ -43,7 +43,7 @@ export function FilterSheet({
   const editing = { filters: draft, onChange: edit, errors: error ? fieldProblems(error) : {} };
   const offered = FILTER_ATTRIBUTES.filter((attribute) => fits(attribute, draft));
   const actions = (
-    <View className="w-full flex-row gap-3">
+    <View className="-mx-4 flex-row gap-3 bg-page px-4 py-3 web:sticky web:bottom-0">
       <Button look="secondary" label={t('clear')} onPress={() => edit(without(sheetKeys(draft)))} />
       <Button
         className="flex-1"
