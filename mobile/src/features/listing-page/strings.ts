@@ -18,6 +18,8 @@ export const useStrings = defineStrings('listing-page', {
   next: { bs: 'Sljedeća fotografija', en: 'Next photo' },
   zoomIn: { bs: 'Uvećaj', en: 'Zoom in' },
   zoomOut: { bs: 'Umanji', en: 'Zoom out' },
+  calendar: { bs: 'Kalendar', en: 'Calendar' },
+  chooseDates: { bs: 'Odaberi datume', en: 'Choose dates' },
   history: { bs: 'Historija cijene', en: 'Price history' },
   askingPrice: { bs: 'Tražena cijena', en: 'Asking price' },
   unchanged: { bs: 'Cijena se nije mijenjala', en: 'The price has not changed' },

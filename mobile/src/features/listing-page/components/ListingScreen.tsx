@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { call, useOnline } from '@/api';
 import { ListingDetails, type SectionPlace } from '@/features/listings';
+import { GuestCalendar, HostCalendarLink } from '@/features/stays';
 import { ListingEstimate } from '@/features/valuation';
 import { goBack } from '@/lib';
 import { ActionBar, Screen } from '@/ui';
@@ -35,6 +36,14 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
   const { id, own } = listing;
   const owned = own && { ...listing, own };
   const covered = top + SOLID_HEADER_HEIGHT;
+  const jumpTo = ({ y }: SectionPlace): void =>
+    scroller.current?.scrollTo({ y: y - covered, animated });
+  const calendar = {
+    key: 'calendar',
+    title: t('calendar'),
+    content: own ? <HostCalendarLink listingId={id} /> : <GuestCalendar listingId={id} />,
+  };
+  const calendarPlace = places.find(({ key }) => key === calendar.key);
 
   useEffect(() => {
     // A view that goes uncounted is nothing to tell the reader about.
@@ -49,7 +58,7 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
         isSolid={isSolid}
         sections={places}
         currentKey={currentKey}
-        onJump={({ y }) => scroller.current?.scrollTo({ y: y - covered, animated })}
+        onJump={jumpTo}
       />
       <ScrollView
         ref={scroller}
@@ -69,6 +78,7 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
           notice={owned && <OwnerNotes listing={owned} />}
           price={listing.deal === 'sale' ? <ListingEstimate listing={listing} /> : undefined}
           sections={[
+            ...(listing.deal === 'short_stay' ? [calendar] : []),
             { key: 'history', title: t('history'), content: <PriceHistory listing={listing} /> },
             { key: 'seller', title: t('seller'), content: <Seller listing={listing} /> },
           ]}
@@ -79,7 +89,10 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
         {owned ? (
           <OwnerActions listing={owned} onManage={() => setManaging(true)} />
         ) : (
-          <VisitorActions listing={listing} />
+          <VisitorActions
+            listing={listing}
+            onChooseDates={() => calendarPlace && jumpTo(calendarPlace)}
+          />
         )}
       </ActionBar>
       {owned && isManaging && (

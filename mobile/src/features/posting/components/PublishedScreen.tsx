@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useRoute } from '@/api';
 import { ListingCard, ListingCardSkeleton, shareListing } from '@/features/listings';
+import { HostCalendarLink } from '@/features/stays';
 import { ActionBar, Button, Header, Icon, Loaded, Screen, ScrollBody, Text } from '@/ui';
 
 import { useStrings } from '../strings';
@@ -30,7 +31,8 @@ export function PublishedScreen(): ReactElement {
             {t('publishedHint')}
           </Text>
         </View>
-        <View className="w-full max-w-md self-center">
+        <View className="w-full max-w-md gap-4 self-center">
+          {listing?.deal === 'short_stay' && <HostCalendarLink listingId={id} />}
           <Loaded query={query} skeleton={<ListingCardSkeleton />}>
             {(live) => <ListingCard listing={live} />}
           </Loaded>
