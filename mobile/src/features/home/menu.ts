@@ -22,4 +22,5 @@ export const MENU: MenuItem[] = [
   { key: 'my_listings', icon: 'albums-outline', link: '/my-listings', label: { bs: 'Moji oglasi', en: 'My listings' } },
   { key: 'favourites', icon: 'heart-outline', link: '/saved?tab=favourites', label: { bs: 'Omiljeni oglasi', en: 'Favourites' } },
   { key: 'searches', icon: 'bookmark-outline', link: '/saved?tab=searches', label: { bs: 'Sačuvane pretrage', en: 'Saved searches' } },
+  { key: 'bookings', icon: 'calendar-outline', link: '/bookings', label: { bs: 'Moje rezervacije', en: 'My bookings' } },
 ];

@@ -20,6 +20,7 @@ export const useStrings = defineStrings('listing-page', {
   zoomOut: { bs: 'Umanji', en: 'Zoom out' },
   calendar: { bs: 'Kalendar', en: 'Calendar' },
   chooseDates: { bs: 'Odaberi datume', en: 'Choose dates' },
+  loan: { bs: 'Kredit', en: 'Loan' },
   history: { bs: 'Historija cijene', en: 'Price history' },
   askingPrice: { bs: 'Tražena cijena', en: 'Asking price' },
   unchanged: { bs: 'Cijena se nije mijenjala', en: 'The price has not changed' },

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { call, useOnline } from '@/api';
 import { ListingDetails, type SectionPlace } from '@/features/listings';
+import { LoanLink } from '@/features/market';
 import { GuestCalendar, HostCalendarLink } from '@/features/stays';
 import { ListingEstimate } from '@/features/valuation';
 import { goBack } from '@/lib';
@@ -43,6 +44,7 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
     title: t('calendar'),
     content: own ? <HostCalendarLink listingId={id} /> : <GuestCalendar listingId={id} />,
   };
+  const loan = { key: 'loan', title: t('loan'), content: <LoanLink price={listing.price_bam} /> };
   const calendarPlace = places.find(({ key }) => key === calendar.key);
 
   useEffect(() => {
@@ -80,6 +82,7 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactElement {
           sections={[
             ...(listing.deal === 'short_stay' ? [calendar] : []),
             { key: 'history', title: t('history'), content: <PriceHistory listing={listing} /> },
+            ...(listing.deal === 'sale' && listing.status === 'active' ? [loan] : []),
             { key: 'seller', title: t('seller'), content: <Seller listing={listing} /> },
           ]}
           onSectionsPlaced={setPlaces}
