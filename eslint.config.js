@@ -108,6 +108,11 @@ export default ts.config(
       'import/no-restricted-paths': ['error', { zones: ZONES }],
     },
   },
+  // Its numeric loops keep their own indices in bounds.
+  {
+    files: ['server/src/estimator/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
   { files: ['mobile/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
   { files: ['mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { day, saying } from '../api';
 import { formatNumber } from '../local';
 import type { Attribute, NumberAttribute } from './attribute';
-import { ATTRIBUTES, attributesFor } from './attributes';
+import { ATTRIBUTES, ATTRIBUTES_BY_KEY, attributesFor } from './attributes';
 import type { Deal, PropertyType } from './kinds';
 
 export type FactValue = number | boolean | string;
@@ -73,6 +73,24 @@ export const factFields = {
   attrs: z.strictObject(shapeOf(ATTRIBUTES.filter(({ key }) => !isTopLevel(key)))).optional(),
 };
 export type FactFields = z.infer<z.ZodObject<typeof factFields>>;
+
+const BELONGS_IN_ATTRS = saying({
+  bs: 'Ovaj podatak ide u "attrs".',
+  en: 'This fact belongs in "attrs".',
+});
+
+/** A fact outside `attrs` would be dropped unseen, as any unknown field is, and change the result. */
+export function refusingMisplacedFacts<Body extends z.ZodType>(
+  body: Body,
+): z.ZodType<z.output<Body>, z.input<Body>> {
+  return z.preprocess((given: z.input<Body>, check) => {
+    for (const key of Object.keys(given ?? {})) {
+      if (ATTRIBUTES_BY_KEY.has(key) && !isTopLevel(key))
+        check.addIssue({ code: 'custom', path: [key], ...BELONGS_IN_ATTRS });
+    }
+    return given;
+  }, body);
+}
 
 type MaybeFacts = Record<string, FactValue | null | undefined>;
 

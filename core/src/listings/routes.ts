@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute, done, id, idParams, pageOf, pageQuery } from '../api';
-import { price } from '../catalogue';
+import { price, refusingMisplacedFacts } from '../catalogue';
 import { draft, draftFields } from './drafts';
 import { listingChanges, listingFields, newListing } from './fields';
 import { listing, listingDetail, listingStatus, ownListing, priceChange } from './listing';
@@ -14,7 +14,7 @@ export const createListing = defineRoute({
   summary: 'Post a listing, free of charge',
   access: 'member',
   creates: true,
-  body: newListing,
+  body: refusingMisplacedFacts(newListing),
   response: ownListing,
 });
 
@@ -33,7 +33,7 @@ export const updateListing = defineRoute({
   method: 'PATCH',
   path: '/listings/:id',
   summary: 'Change your listing',
-  body: listingChanges,
+  body: refusingMisplacedFacts(listingChanges),
 });
 
 /** The same three routes in full: they also serve drafts, which the app reaches under /drafts. */

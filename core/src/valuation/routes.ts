@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute, done, idParams, pageOf, pageQuery } from '../api';
+import { refusingMisplacedFacts } from '../catalogue';
 import { LANGUAGES } from '../local';
 import {
   accuracy,
@@ -16,7 +17,7 @@ export const createValuation = defineRoute({
   summary: 'Value a property from the register sales near it, and keep the result',
   access: 'guest',
   creates: true,
-  body: valuationInput,
+  body: refusingMisplacedFacts(valuationInput),
   response: valuationRecord,
 });
 
@@ -25,7 +26,7 @@ export const previewValuation = defineRoute({
   path: '/valuations/preview',
   summary: 'Value a property and keep nothing',
   access: 'guest',
-  body: valuationInput,
+  body: refusingMisplacedFacts(valuationInput),
   response: valuation,
 });
 

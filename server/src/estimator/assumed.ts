@@ -48,9 +48,16 @@ export interface Assumption {
   typical: number;
 }
 
-export function assumptionFor({ factor, option }: Feature, type: PropertyType): Assumption | undefined {
+export function assumptionFor(
+  { factor, option }: Feature,
+  type: PropertyType,
+): Assumption | undefined {
   const span = factor === 'area' ? AREA[type] : FACTS[option ? `${factor}=${option}` : factor];
   if (!span) return undefined;
-  const [from, to, typical] = [scaled(factor, span[1]), scaled(factor, span[2]), scaled(factor, span[3])];
+  const [from, to, typical] = [
+    scaled(factor, span[1]),
+    scaled(factor, span[2]),
+    scaled(factor, span[3]),
+  ];
   return { from, to, typical, slope: Math.log1p(span[0] / 100) / (to - from) };
 }

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { Day } from '@kvadrat/core/local';
 
 import { EAST, filled, NORTH, rowOf, typicalRow, type Row } from './features';

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { Row } from './features';
 import { clamp } from './maths/statistics';
 
@@ -10,7 +9,8 @@ export interface Ramp {
   slope: number;
 }
 
-export const climbed = ({ feature, from, to }: Ramp, row: Row): number => clamp(row[feature]!, from, to) - from;
+export const climbed = ({ feature, from, to }: Ramp, row: Row): number =>
+  clamp(row[feature]!, from, to) - from;
 
 /** What each feature of the row adds to its log price. */
 export function curveEffects(ramps: readonly Ramp[], row: Row): number[] {

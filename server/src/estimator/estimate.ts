@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { metresBetween } from '@kvadrat/core/geo';
 import type { Day } from '@kvadrat/core/local';
 import type { EngineResult, NearbySale } from '@kvadrat/core/valuation';
@@ -44,6 +43,15 @@ function describe(sale: Sale, subject: Subject): NearbySale {
   };
 }
 
+const LIKE_SIZE = Math.log(1.5);
+const DOUBT_PER_LOG_SIZE = 0.3;
+
+/** The sales say little of a property far larger or smaller than any of them, so its range widens. */
+function sizeDoubt({ area_m2 }: Subject, sales: Sale[]): number {
+  const gap = Math.min(...sales.map((sale) => Math.abs(Math.log(sale.area_m2 / area_m2))));
+  return DOUBT_PER_LOG_SIZE * Math.max(0, gap - LIKE_SIZE);
+}
+
 export function estimate(
   { table, register, listings }: Evidence,
   subject: Subject,
@@ -69,7 +77,7 @@ export function estimate(
   const adjusted = comparison.adjusted.map((price) => price + shift);
 
   const centre = middleOf(adjusted, weights);
-  const margin = register.reach * comparison.deviation;
+  const margin = Math.hypot(register.reach * comparison.deviation, sizeDoubt(subject, sales));
   const range = {
     per_m2: money(Math.exp(centre)),
     low: money(Math.exp(Math.min(centre - margin, weightedQuantile(adjusted, weights, 0.2)))),

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { attributesFor, type PropertyType } from '@kvadrat/core/catalogue';
 
 import { project, type Subject } from './sale';
@@ -21,7 +20,9 @@ export interface Layout {
 }
 
 export const [EAST, NORTH, TIME, SIZE] = [0, 1, 2, 3];
-export const FIXED_FEATURES: Feature[] = ['location', 'location', 'market', 'area'].map((factor) => ({ factor }));
+export const FIXED_FEATURES: Feature[] = ['location', 'location', 'market', 'area'].map(
+  (factor) => ({ factor }),
+);
 
 export function factFeatures(type: PropertyType): Feature[] {
   return attributesFor(type, 'sale')
@@ -36,7 +37,8 @@ export function factFeatures(type: PropertyType): Feature[] {
 /** Areas and distances act by their ratio: 100 m² more matter on a small plot, not on a large one. */
 const BY_RATIO = new Set(['area', 'lot_m2', 'balcony_m2', 'basement_m2', 'river_distance_m']);
 
-export const scaled = (factor: string, value: number): number => BY_RATIO.has(factor) ? Math.log1p(value) : value;
+export const scaled = (factor: string, value: number): number =>
+  BY_RATIO.has(factor) ? Math.log1p(value) : value;
 
 export function featureValue({ factor, option }: Feature, { area_m2, facts }: Subject): number {
   const value = factor === 'area' ? area_m2 : facts[factor];
@@ -61,6 +63,8 @@ export function typicalValue(rows: readonly Row[], feature: number, fallback: nu
   return count > 0 ? total / count : fallback;
 }
 
-export const typicalRow = (rows: readonly Row[], fallback: Row): Row => fallback.map((value, feature) => typicalValue(rows, feature, value));
+export const typicalRow = (rows: readonly Row[], fallback: Row): Row =>
+  fallback.map((value, feature) => typicalValue(rows, feature, value));
 
-export const filled = (row: Row, typical: Row): Row => row.map((value, feature) => (Number.isNaN(value) ? typical[feature]! : value));
+export const filled = (row: Row, typical: Row): Row =>
+  row.map((value, feature) => (Number.isNaN(value) ? typical[feature]! : value));

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { solverOf } from './maths/cholesky';
 import { dot, sum } from './maths/statistics';
 
@@ -66,7 +65,8 @@ export function covariance({ layers }: Likeness, a: Traits, b: Traits): number {
   return total;
 }
 
-export const noiseOf = ({ noise }: Likeness, { isApproximate }: Traits): number => isApproximate ? noise * APPROXIMATE_NOISE : noise;
+export const noiseOf = ({ noise }: Likeness, { isApproximate }: Traits): number =>
+  isApproximate ? noise * APPROXIMATE_NOISE : noise;
 
 export interface Weighing {
   /** They sum to 1. */
@@ -82,17 +82,24 @@ export interface Weighing {
  * their weight, so ten flats of one building do not count as ten opinions on the street.
  * The returned function takes how many times noisier than usual each sale is.
  */
-export function weigher(likeness: Likeness, subject: Traits, sales: readonly Traits[]): (doubts: readonly number[]) => Weighing {
+export function weigher(
+  likeness: Likeness,
+  subject: Traits,
+  sales: readonly Traits[],
+): (doubts: readonly number[]) => Weighing {
   const count = sales.length;
   const shared = sum(likeness.layers.map((layer) => layer[0]!));
   const toSubject = sales.map((sale) => covariance(likeness, subject, sale));
   const between = new Float64Array(count * count);
   for (let i = 0; i < count; i += 1) {
-    for (let j = 0; j < i; j += 1) between[i * count + j] = covariance(likeness, sales[i]!, sales[j]!);
+    for (let j = 0; j < i; j += 1)
+      between[i * count + j] = covariance(likeness, sales[i]!, sales[j]!);
   }
   return (doubts) => {
     const matrix = between.slice();
-    sales.forEach((sale, i) => (matrix[i * count + i] = shared + noiseOf(likeness, sale) * doubts[i]!));
+    sales.forEach(
+      (sale, i) => (matrix[i * count + i] = shared + noiseOf(likeness, sale) * doubts[i]!),
+    );
     const solve = solverOf(matrix, count);
     const [direct, even] = [solve(toSubject), solve(sales.map(() => 1))];
     const evenTotal = sum(even);

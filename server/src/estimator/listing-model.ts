@@ -22,7 +22,8 @@ export const FOLDS = 5;
 export const foldOf = (ownerId: string): number => hashText(ownerId) % FOLDS;
 
 /** About 3 km square. */
-export const cellOf = ({ lat, lng }: Point): string => `${Math.floor(lat / 0.03)},${Math.floor(lng / 0.04)}`;
+export const cellOf = ({ lat, lng }: Point): string =>
+  `${Math.floor(lat / 0.03)},${Math.floor(lng / 0.04)}`;
 
 export function listingEffectsFor(model: ListingModel, ownerId?: string): ListingEffects | null {
   return ownerId === undefined ? model.everyone : (model.withoutFold[foldOf(ownerId)] ?? null);

@@ -15,6 +15,14 @@ export interface Model extends Effects {
 export const MODEL_FORMAT = 1;
 
 /** `sales` are the usable ones: outliers have been left out. */
-export function fitModel(sales: readonly Sale[], { today, listings = [] }: { today: Day; listings?: readonly Offer[] }): Model {
-  return { format: MODEL_FORMAT, today, ...fitEffects(sales, today, listings), accuracy: backtestUsable(sales) };
+export function fitModel(
+  sales: readonly Sale[],
+  { today, listings = [] }: { today: Day; listings?: readonly Offer[] },
+): Model {
+  return {
+    format: MODEL_FORMAT,
+    today,
+    ...fitEffects(sales, today, listings),
+    accuracy: backtestUsable(sales),
+  };
 }

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { metresBetween } from '@kvadrat/core/geo';
 import { monthsAfter, type Day } from '@kvadrat/core/local';
 

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { curveEffects, type Ramp } from './curves';
 import { EAST, NORTH, SIZE, TIME, type Layout, type Row } from './features';
 import type { Likeness, Traits } from './likeness';

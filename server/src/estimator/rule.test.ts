@@ -112,6 +112,12 @@ describe('the result', () => {
     expect(confidenceOf(10, { low: 2700, per_m2: 3000, high: 3301 }).confidence).toBe('low');
   });
 
+  it('is not confident about a property four times the size of any sale', () => {
+    const value = valuerOf(near(12, { area_m2: 60 }));
+    expect(value({ area_m2: 80 }).confidence).toBe('high');
+    expect(value({ area_m2: 240 }).confidence).toBe('low');
+  });
+
   it('is of low confidence when many sales disagree', () => {
     expect(valuerOf(town(80, { noise: 0.3 }))()).toMatchObject({
       confidence: 'low',

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { Facts, FactValue, PropertyType } from '@kvadrat/core/catalogue';
 
 import { buildKdTree, type KdTree } from './maths/kd-tree';

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { EAST, NORTH, SIZE, TIME, type Feature, type Row } from './features';
 
 /** What a tree may ask about: `row[feature] + times · row[other]`. The answer counts for `feature`. */

@@ -22,10 +22,20 @@ export interface Valuer {
 /** A median error or a hit rate of fewer sales would be mostly chance. */
 const LEAST_MEASURED = 30;
 
-function measuredFor(report: BacktestReport, type: PropertyType, { confidence }: Estimate): Estimate['measured'] {
-  const group = report.by_type.find((each) => each.type === type)?.by_confidence.find((each) => each.confidence === confidence);
+function measuredFor(
+  report: BacktestReport,
+  type: PropertyType,
+  { confidence }: Estimate,
+): Estimate['measured'] {
+  const group = report.by_type
+    .find((each) => each.type === type)
+    ?.by_confidence.find((each) => each.confidence === confidence);
   if (!group || group.valued < LEAST_MEASURED) return null;
-  return { tested: group.valued, typical_error_pct: group.mdape_pct, range_hit_pct: group.range_hit_pct };
+  return {
+    tested: group.valued,
+    typical_error_pct: group.mdape_pct,
+    range_hit_pct: group.range_hit_pct,
+  };
 }
 
 /** Takes seconds for a large register, so it belongs in a worker. The sales may be newer than the model. */
@@ -38,8 +48,14 @@ export function createValuer({ model, tables }: ValuerData): Valuer {
     value(subject, today, { ownerId } = {}) {
       const { type } = subject;
       const listings = listingEffectsFor(model.listings[type], ownerId);
-      const result = estimate({ table: tables[type], register: model.register[type], listings }, subject, today);
-      return result.status === 'ok' ? { ...result, measured: measuredFor(model.accuracy, type, result) } : result;
+      const result = estimate(
+        { table: tables[type], register: model.register[type], listings },
+        subject,
+        today,
+      );
+      return result.status === 'ok'
+        ? { ...result, measured: measuredFor(model.accuracy, type, result) }
+        : result;
     },
   };
 }

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import { doubtOf, noiseOf, weigher, type Traits } from './likeness';
 import { dot, mean, median, sum, weightedQuantile } from './maths/statistics';
 import type { RegisterModel } from './register-model';

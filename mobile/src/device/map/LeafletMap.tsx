@@ -12,10 +12,16 @@ import {
 } from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
+import { currentLanguage } from '@/i18n';
+
 import { groundLayer, markerLayer, namesLayer } from './layers';
 import type { PropertyMapProps } from './types';
 
 const TILE_PIXELS = 256;
+const ZOOM_TITLES = {
+  bs: { zoomInTitle: 'Približi', zoomOutTitle: 'Udalji' },
+  en: { zoomInTitle: 'Zoom in', zoomOutTitle: 'Zoom out' },
+};
 
 function zoomFor(map: Leaflet, lat: number, spanMetres: number): number {
   const worldMetres = 360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
@@ -49,7 +55,7 @@ export default function LeafletMap({
         maxZoom: 18,
         zoomSnap: 0.25,
         zoomAnimation: false,
-        zoomControl: moves,
+        zoomControl: false,
         dragging: moves,
         keyboard: moves,
         scrollWheelZoom: moves,
@@ -58,6 +64,7 @@ export default function LeafletMap({
         trackResize: false,
       });
       created.attributionControl.setPrefix(false);
+      if (moves) control.zoom(ZOOM_TITLES[currentLanguage()]).addTo(created);
       control.scale({ imperial: false }).addTo(created);
       const resizing = new ResizeObserver(
         () => container.clientHeight > 0 && created.invalidateSize(),

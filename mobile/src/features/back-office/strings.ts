@@ -7,6 +7,7 @@ export const useStrings = defineStrings('back-office', {
     bs: 'Ovaj račun nema pristup administraciji.',
     en: 'This account has no access to the back office.',
   },
+  loanRates: { bs: 'Kamatne stope', en: 'Loan rates' },
   register: { bs: 'Registar prodaja', en: 'Sales register' },
   registerHint: {
     bs: 'Uvoz, izvještaji i isključene prodaje',

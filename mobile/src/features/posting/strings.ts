@@ -42,7 +42,7 @@ export const useStrings = defineStrings('posting', {
   },
 
   askFacts: { bs: 'Osnovni podaci', en: 'The essentials' },
-  onlyArea: { bs: 'Obavezna je samo površina.', en: 'Only the area is required.' },
+  onlyArea: { bs: 'Obavezna je samo kvadratura.', en: 'Only the area is required.' },
   moreFacts: { bs: 'Više detalja', en: 'More details' },
 
   askPhotos: { bs: 'Pokažite nekretninu', en: 'Show the property' },

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { PropertyType } from '@kvadrat/core/catalogue';
 
 import { rowOf, typicalRow, type Row } from '../features';

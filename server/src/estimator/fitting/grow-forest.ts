@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { Row } from '../features';
 import { doubtOf } from '../likeness';
 import { draw } from '../maths/hash';

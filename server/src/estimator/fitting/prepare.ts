@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 import type { PropertyType } from '@kvadrat/core/catalogue';
 
 import { factFeatures, FIXED_FEATURES, typicalValue, type Layout, type Row } from '../features';
@@ -8,7 +7,11 @@ import { middleLatitude, type Subject } from '../sale';
  * The layout for these properties, and the factors that they can teach: those in which at least
  * `least` of them differ from the commonest value.
  */
-export function layoutFor(type: PropertyType, subjects: readonly Subject[], least: number): Layout & { fitted: string[] } {
+export function layoutFor(
+  type: PropertyType,
+  subjects: readonly Subject[],
+  least: number,
+): Layout & { fitted: string[] } {
   const tallies = new Map<string, Map<unknown, number>>();
   const count = (factor: string, value: unknown): void => {
     let tally = tallies.get(factor);
@@ -26,16 +29,25 @@ export function layoutFor(type: PropertyType, subjects: readonly Subject[], leas
   });
   return {
     latitude: middleLatitude(subjects),
-    features: [...FIXED_FEATURES, ...factFeatures(type).filter(({ factor }) => fitted.includes(factor))],
+    features: [
+      ...FIXED_FEATURES,
+      ...factFeatures(type).filter(({ factor }) => fitted.includes(factor)),
+    ],
     fitted: fitted.sort(),
   };
 }
 
 /** An unknown fact is taken to be what is typical among the row's neighbours. */
-export function filledFromNeighbours(rows: readonly Row[], neighbours: readonly number[][], typical: Row): Row[] {
+export function filledFromNeighbours(
+  rows: readonly Row[],
+  neighbours: readonly number[][],
+  typical: Row,
+): Row[] {
   return rows.map((row, i) => {
     if (!row.some(Number.isNaN)) return row;
     const around = neighbours[i]!.map((j) => rows[j]!);
-    return row.map((value, feature) => (Number.isNaN(value) ? typicalValue(around, feature, typical[feature]!) : value));
+    return row.map((value, feature) =>
+      Number.isNaN(value) ? typicalValue(around, feature, typical[feature]!) : value,
+    );
   });
 }

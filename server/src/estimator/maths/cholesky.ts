@@ -1,9 +1,11 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 /**
  * Factors a symmetric positive-definite matrix in place, given its lower triangle row by row,
  * and returns a function that solves `matrix · x = right`.
  */
-export function solverOf(matrix: Float64Array, size: number): (right: readonly number[]) => number[] {
+export function solverOf(
+  matrix: Float64Array,
+  size: number,
+): (right: readonly number[]) => number[] {
   for (let i = 0; i < size; i += 1) {
     const row = i * size;
     for (let j = 0; j <= i; j += 1) {

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 export type Position = readonly [east: number, north: number, time: number];
 
 /** Points in three dimensions. It stays quick when thousands of them coincide. */

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-non-null-assertion -- loops keep their indices in bounds */
 export function sum(values: Iterable<number>): number {
   let total = 0;
   for (const value of values) total += value;

@@ -10,7 +10,7 @@ import { inThread, surroundingsOf } from './thread';
 
 const HEARTBEAT_MS = 3000;
 const QUEUE_POLL_MS = 250;
-const BATCHES_PER_CHECKPOINT = 16;
+const BATCHES_PER_CHECKPOINT = 10;
 /** Lets a waiting request run all of its queries, and not just one, between two batches. */
 const PAUSE_MS = 10;
 /** How far the progress bar stands after each stage. */

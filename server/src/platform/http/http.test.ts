@@ -34,6 +34,14 @@ test('errors have one shape, name their fields and follow Accept-Language', asyn
   expect(broken.status).toBe(400);
 });
 
+test('a fact sent outside attrs is refused, not dropped', async () => {
+  const { status, body } = await (await server.signIn()).postListing({ year_built: 1975 });
+  expect([status, body.error.fields]).toEqual([
+    400,
+    { year_built: 'This fact belongs in "attrs".' },
+  ]);
+});
+
 test('access is checked before input', async () => {
   expect((await server.guest.post('/listings', {})).status).toBe(401);
   expect((await (await server.signIn()).post('/admin/registry-imports')).status).toBe(403);

@@ -18,6 +18,11 @@ export function BackOfficeScreen(): ReactElement {
             detail={t('registerHint')}
             onPress={() => router.push('/back-office/imports')}
           />
+          <Row
+            icon="cash-outline"
+            label={t('loanRates')}
+            onPress={() => router.push('/back-office/rates')}
+          />
         </RowGroup>
       </ScrollBody>
     </OperatorScreen>
