@@ -40,10 +40,12 @@ export const updateListing = defineRoute({
 export const withDrafts = {
   create: defineRoute({
     ...createListing,
-    body: z.discriminatedUnion('status', [
-      newListing,
-      draftFields.extend({ status: z.literal('draft') }),
-    ]),
+    body: refusingMisplacedFacts(
+      z.discriminatedUnion('status', [
+        newListing,
+        draftFields.extend({ status: z.literal('draft') }),
+      ]),
+    ),
     response: z.union([ownListing, draft]),
   }),
   get: defineRoute({ ...getListing, response: z.union([listingDetail, draft]) }),

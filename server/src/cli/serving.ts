@@ -32,6 +32,10 @@ export async function serveUntilStopped(
     terminal: process.stdout.isTTY ? console.log : null,
     webRoot: fileURLToPath(new URL('../web', import.meta.url)),
   });
+  // pg-boss leaves some of its writes unawaited; a database outage must not end the server.
+  process.on('unhandledRejection', (err) =>
+    server.ctx.log.error({ err }, 'background work failed'),
+  );
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.stop());
   return server.url;
 }

@@ -78,8 +78,14 @@ export async function openJobQueue(
   log: Logger,
   isServer: boolean,
 ): Promise<JobQueue> {
+  // pg-boss reports on a job that outlives the shutdown without waiting for the answer, and a refusal
+  // from the closed database would go unhandled. Such a job runs again at the next start.
+  let hasStopped = false;
   const boss = new PgBoss({
-    db: { executeSql: engine.executeSql },
+    db: {
+      executeSql: (text, values) =>
+        hasStopped ? new Promise(() => undefined) : engine.executeSql(text, values),
+    },
     supervise: isServer,
     schedule: isServer,
     maintenanceIntervalSeconds: 30,
@@ -87,6 +93,7 @@ export async function openJobQueue(
     deleteAfterDays: 1,
   });
   boss.on('error', (err) => log.error({ err }, 'the job queue failed'));
+  boss.on('stopped', () => (hasStopped = true));
   await boss.start();
   for (const { name, timeoutSeconds = 120 } of known) {
     await boss.createQueue(name, {

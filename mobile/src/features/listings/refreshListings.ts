@@ -4,7 +4,7 @@ import {
   listFavourites,
   listMyListings,
 } from '@kvadrat/core/listings';
-import { searchListings } from '@kvadrat/core/search';
+import { searchListings, searchMap, searchSoldPrices } from '@kvadrat/core/search';
 import { getListingValuation } from '@kvadrat/core/valuation';
 
 import { refresh } from '@/api';
@@ -17,6 +17,8 @@ export function refreshListings(): Promise<void> {
     getPriceHistory,
     listFavourites,
     listMyListings,
+    searchMap,
+    searchSoldPrices,
     searchListings,
   );
 }
