@@ -141,3 +141,15 @@ test('posting a short stay leads to its price list', async ({ page, member }) =>
     closed_dates: [MONDAY],
   });
 });
+
+test('a visitor signs in to send, and comes back to the same quote', async ({ page, server }) => {
+  await chooseNights(page, await hostedBy(await server.signIn()), 3);
+  await button(page, 'Send request').click();
+  await page.getByLabel('E-mail address').fill(`${crypto.randomUUID()}@example.com`);
+  await button(page, 'Send the code').click();
+  await page.getByLabel('6-digit code').fill('000000');
+  await button(page, 'Confirm').click();
+  await button(page, 'Send request').click();
+  await expect(shown(page, 'Pending')).toBeVisible();
+  await expect(shown(page, '3 nights × 100 KM')).toBeVisible();
+});

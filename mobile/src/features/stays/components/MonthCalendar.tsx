@@ -16,6 +16,8 @@ const LOOKS = {
   past: { box: '', ink: 'ink-faint', number: '' },
 } as const;
 
+const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
+
 export interface DayView {
   look: keyof typeof LOOKS;
   /** Under the day's number. */
@@ -49,12 +51,17 @@ function DayCell({ day, view }: { day: Day; view: DayView }): ReactElement {
   );
 }
 
+interface Props {
+  viewOf: (day: Day) => DayView;
+  /** A day of the month to show first. */
+  opensAt?: Day;
+}
+
 /** One month at a time, from this one to the last that can be booked. Weeks begin on Monday. */
-export function MonthCalendar({ viewOf }: { viewOf: (day: Day) => DayView }): ReactElement {
+export function MonthCalendar({ viewOf, opensAt }: Props): ReactElement {
   const t = useStrings();
-  const [monthsAhead, setMonthsAhead] = useState(0);
   const today = sarajevoDay(new Date());
-  const first = monthsAfter(`${today.slice(0, 8)}01`, monthsAhead);
+  const [first, setFirst] = useState(firstOfMonth(opensAt ?? today));
   const shown = nightsOf({
     check_in: daysAfter(first, 1 - weekdayOf(first)),
     check_out: monthsAfter(first, 1),
@@ -65,8 +72,8 @@ export function MonthCalendar({ viewOf }: { viewOf: (day: Day) => DayView }): Re
         <IconButton
           icon="chevron-back"
           label={t('previousMonth')}
-          disabled={monthsAhead === 0}
-          onPress={() => setMonthsAhead(monthsAhead - 1)}
+          disabled={first <= today}
+          onPress={() => setFirst(monthsAfter(first, -1))}
         />
         <Text aria-live="polite" variant="strong" className="flex-1 text-center">
           {t('months').split(' ')[Number(first.slice(5, 7)) - 1]} {first.slice(0, 4)}
@@ -74,8 +81,8 @@ export function MonthCalendar({ viewOf }: { viewOf: (day: Day) => DayView }): Re
         <IconButton
           icon="chevron-forward"
           label={t('nextMonth')}
-          disabled={monthsAhead === MONTHS_AHEAD}
-          onPress={() => setMonthsAhead(monthsAhead + 1)}
+          disabled={first >= firstOfMonth(monthsAfter(today, MONTHS_AHEAD))}
+          onPress={() => setFirst(monthsAfter(first, 1))}
         />
       </View>
       <View aria-hidden className="flex-row pb-1">

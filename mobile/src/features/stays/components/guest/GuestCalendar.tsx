@@ -7,9 +7,9 @@ import {
   minimumStayText,
   nightlyPrice,
   type StayCalendar,
-  type StayDates,
 } from '@kvadrat/core/stays';
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useRoute } from '@/api';
@@ -18,16 +18,18 @@ import { useLanguage } from '@/i18n';
 import { Button, Loaded, Notice, Skeleton, Text } from '@/ui';
 
 import { useStrings } from '../../strings';
+import { useChoice } from '../../useChoice';
 import { MonthCalendar, type DayView } from '../MonthCalendar';
 import { QuoteSheet } from './QuoteSheet';
 
 function DateChooser({ calendar }: { calendar: StayCalendar }): ReactElement {
   const t = useStrings();
   const language = useLanguage();
-  const [{ check_in, check_out }, setDates] = useState<Partial<StayDates>>({});
-  const [guests, setGuests] = useState(1);
-  const [isQuoting, setQuoting] = useState(false);
+  const isFocused = useIsFocused();
   const { price_list } = calendar;
+  const [{ check_in, check_out, guests, isQuoting }, change] = useChoice(price_list.listing_id);
+  const setQuoting = (isQuoting: boolean): void => change({ isQuoting });
+  const startFrom = (day?: Day): void => change({ check_in: day, check_out: undefined });
   const stay = check_in && check_out ? { check_in, check_out, guests } : null;
 
   /** A day whose own night is taken can still be the day of leaving. */
@@ -38,9 +40,8 @@ function DateChooser({ calendar }: { calendar: StayCalendar }): ReactElement {
     !availabilityRefusal(calendar, { check_in, check_out: day });
 
   function choose(day: Day): void {
-    if (!canEndOn(day)) return setDates(day === check_in ? {} : { check_in: day });
-    setDates({ check_in, check_out: day });
-    setQuoting(true);
+    if (canEndOn(day)) change({ check_out: day, isQuoting: true });
+    else startFrom(day === check_in && !check_out ? undefined : day);
   }
 
   function viewOf(day: Day): DayView {
@@ -68,18 +69,18 @@ function DateChooser({ calendar }: { calendar: StayCalendar }): ReactElement {
       <Text aria-live="polite" variant="small" colour="ink-soft">
         {stay ? formatStayDates(stay, language) : t(check_in ? 'pickCheckOut' : 'pickCheckIn')}
       </Text>
-      <MonthCalendar viewOf={viewOf} />
+      <MonthCalendar opensAt={check_in} viewOf={viewOf} />
       {price_list.min_nights > 1 && (
         <Notice icon="moon-outline" text={minimumStayText(price_list.min_nights)[language]} />
       )}
       {stay && <Button label={t('seeQuote')} onPress={() => setQuoting(true)} />}
-      {stay && isQuoting && (
+      {stay && isQuoting && isFocused && (
         <QuoteSheet
           calendar={calendar}
           stay={stay}
-          onGuests={setGuests}
+          onGuests={(guests) => change({ guests })}
           onSignIn={signInFirst}
-          onSent={() => setDates({})}
+          onSent={() => startFrom()}
           onClose={() => setQuoting(false)}
         />
       )}
