@@ -20,6 +20,20 @@ test('a guest who taps Post signs in, past a wrong code, and lands on the form',
   await expect(page.getByText(/Step 1 of/)).toBeVisible();
 });
 
+test('a guest who taps a heart signs in, and finds the listing saved', async ({ page, server }) => {
+  const { body } = await (await server.signIn()).postListing({ price_bam: 171_717 });
+  await page.goto(`/listing/${body.id}`);
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  const saved = page.waitForResponse(
+    (reply) => reply.request().method() === 'PUT' && reply.url().includes(body.id),
+  );
+  await signInThroughForm(page);
+  await saved;
+  await expect(page).toHaveURL(new RegExp(body.id));
+  await page.goto('/saved');
+  await expect(page.getByText('171,717 KM')).toBeVisible();
+});
+
 test('an ended session leads to sign-in, and back to where the member was', async ({
   page,
   member,

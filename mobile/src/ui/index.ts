@@ -4,6 +4,7 @@ export { Card } from './Card';
 export { Chip, ChoiceChips } from './Chip';
 export { Dock } from './Dock';
 export { Field, FieldError } from './Field';
+export { Fold } from './Fold';
 export { Icon, IconButton, type IconName } from './Icon';
 export { Loaded } from './Loaded';
 export { MembersOnly } from './MembersOnly';

@@ -1,10 +1,10 @@
 import { GROUP_LABELS, type Attribute, type AttributeGroup } from '@kvadrat/core/catalogue';
 import { filterKeysOf } from '@kvadrat/core/search';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useLanguage } from '@/i18n';
-import { Badge, Chip, ChoiceChips, Icon, NumberField, Text, Touchable } from '@/ui';
+import { Chip, ChoiceChips, Fold, NumberField } from '@/ui';
 
 import type { Filtering } from '../filters';
 import { useStrings } from '../strings';
@@ -97,42 +97,29 @@ export function FilterGroup({ group, attributes, ...editing }: GroupProps): Reac
   const { filters, errors, onChange } = editing;
   const keys = attributes.flatMap(filterKeysOf);
   const chosen = keys.filter((key) => filters[key] !== undefined).length;
-  const [isUnfolded, setUnfolded] = useState(false);
-  const isOpen = isUnfolded || keys.some((key) => errors[key]);
   const ticks = attributes.filter(({ kind }) => kind === 'boolean');
   return (
-    <View>
-      <Touchable
-        aria-expanded={isOpen}
-        onPress={() => setUnfolded(!isOpen)}
-        className="min-h-14 flex-row items-center gap-3 px-4 py-3"
-      >
-        <Text variant="strong" className="flex-1">
-          {GROUP_LABELS[group][language]}
-        </Text>
-        <View>{chosen > 0 && <Badge tone="action" label={String(chosen)} />}</View>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour="ink-faint" />
-      </Touchable>
-      {isOpen && (
-        <View className="gap-4 px-4 pb-4">
-          <View className="flex-row flex-wrap gap-2">
-            {ticks.map(({ key, label }) => (
-              <Chip
-                key={key}
-                role="checkbox"
-                label={label[language]}
-                isSelected={filters[key] === true}
-                onPress={() => onChange({ [key]: filters[key] ? undefined : true })}
-              />
-            ))}
-          </View>
-          {attributes
-            .filter((attribute) => !ticks.includes(attribute))
-            .map((attribute) => (
-              <AttributeFilter key={attribute.key} attribute={attribute} {...editing} />
-            ))}
-        </View>
-      )}
-    </View>
+    <Fold
+      title={GROUP_LABELS[group][language]}
+      badge={chosen > 0 ? String(chosen) : undefined}
+      hasProblem={keys.some((key) => errors[key])}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        {ticks.map(({ key, label }) => (
+          <Chip
+            key={key}
+            role="checkbox"
+            label={label[language]}
+            isSelected={filters[key] === true}
+            onPress={() => onChange({ [key]: filters[key] ? undefined : true })}
+          />
+        ))}
+      </View>
+      {attributes
+        .filter((attribute) => !ticks.includes(attribute))
+        .map((attribute) => (
+          <AttributeFilter key={attribute.key} attribute={attribute} {...editing} />
+        ))}
+    </Fold>
   );
 }
